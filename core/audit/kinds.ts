@@ -1,0 +1,26 @@
+import type { Permission } from '../accounts/permissions';
+import type { Phrase } from '../common/phrases';
+
+interface RecordKind {
+  name: Phrase;
+  /** Who may see an entry's values. */
+  readWith: Permission;
+  /** Others aren't even told which student it was, or what a student did. */
+  confidential?: true;
+}
+
+/** What each audited table holds, by its name in the database. The log shows no table that is missing here. */
+export const recordKinds: Record<string, RecordKind> = {
+  classes: { name: ['Classes', 'Mga klase'], readWith: 'school.read' },
+  enrollment_classes: { name: ['Students’ classes', 'Mga klase ng mag-aaral'], readWith: 'students.read' },
+  enrollments: { name: ['Enrollments', 'Mga enrollment'], readWith: 'students.read' },
+  grades: { name: ['Grades', 'Mga marka'], readWith: 'grades.readDrafts' },
+  guardians: { name: ['Guardians', 'Mga tagapag-alaga'], readWith: 'students.read' },
+  past_sections: { name: ['Section changes', 'Mga paglipat ng seksyon'], readWith: 'students.read' },
+  school_years: { name: ['School years', 'Mga taong panuruan'], readWith: 'school.read' },
+  schools: { name: ['School settings', 'Mga setting ng paaralan'], readWith: 'school.read' },
+  sections: { name: ['Sections', 'Mga seksyon'], readWith: 'school.read' },
+  students: { name: ['Students', 'Mga mag-aaral'], readWith: 'students.read' },
+  subjects: { name: ['Subjects', 'Mga asignatura'], readWith: 'school.read' },
+  users: { name: ['Accounts', 'Mga account'], readWith: 'accounts.write' },
+};

@@ -1,0 +1,19 @@
+import * as z from 'zod';
+
+import { endpoint } from '../api/endpoint';
+import { yearFilter } from '../common/fields';
+import { gradesGlance } from '../grades/api';
+
+const dashboard = z.object({
+  grades: gradesGlance,
+});
+export type Dashboard = z.infer<typeof dashboard>;
+
+export const dashboardApi = {
+  read: endpoint('GET', '/dashboard', {
+    summary: 'The figures on a student’s Dashboard',
+    needs: 'dashboard.read',
+    input: yearFilter,
+    reply: dashboard,
+  }),
+};

@@ -1,0 +1,16 @@
+import { accountProblems } from './accounts/problems';
+import { commonProblems } from './common/problems';
+import { gradeProblems } from './grades/problems';
+import { schoolProblems } from './school/problems';
+import { studentProblems } from './students/problems';
+
+/** Every message that a form or the API gives for a refusal. */
+export const problems = {
+  ...accountProblems,
+  ...commonProblems,
+  ...gradeProblems,
+  ...schoolProblems,
+  ...studentProblems,
+};
+
+export type ProblemCode = keyof typeof problems;
