@@ -1,0 +1,42 @@
+import { authApi } from '@talaan/core/accounts/api';
+import { requestOf, type Endpoint, type ReplyOf, type Sent } from '@talaan/core/api/endpoint';
+
+/** Calls a running server, for tests and the benchmark. */
+export function apiClient(origin: string, token?: string) {
+  async function send<E extends Endpoint>(
+    endpoint: E,
+    sent = {} as Sent<E>,
+    headers: Record<string, string> = {},
+  ) {
+    const { method, url, body } = requestOf(endpoint, sent);
+    const response = await fetch(origin + url, {
+      method,
+      body: body && JSON.stringify(body),
+      headers: {
+        ...(body && { 'content-type': 'application/json' }),
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...headers,
+      },
+    });
+    const text = await response.text();
+    return { status: response.status, headers: response.headers, body: text && JSON.parse(text) };
+  }
+
+  return {
+    token,
+    /** Gives the status and body, whatever they are. */
+    send,
+    /** Gives the reply, and throws on a refusal. */
+    async call<E extends Endpoint>(endpoint: E, sent?: Sent<E>): Promise<ReplyOf<E>> {
+      const { status, body } = await send(endpoint, sent);
+      if (status !== 200)
+        throw new Error(`${endpoint.method} ${endpoint.path}: ${status} ${JSON.stringify(body)}`);
+      return body;
+    },
+  };
+}
+
+export async function signedInClient(origin: string, credentials: Sent<typeof authApi.signIn>) {
+  const { token, user } = await apiClient(origin).call(authApi.signIn, credentials);
+  return { ...apiClient(origin, token), user, credentials };
+}

@@ -1,0 +1,16 @@
+import { accountsArea } from './accounts/routes';
+import { auditArea } from './audit/routes';
+import { dashboardArea } from './dashboard/routes';
+import { gradesArea } from './grades/routes';
+import type { Area } from './http/route';
+import { schoolArea } from './school/routes';
+import { studentsArea } from './students/routes';
+
+export const areas: Record<string, Area> = {
+  accounts: accountsArea,
+  audit: auditArea,
+  dashboard: dashboardArea,
+  grades: gradesArea,
+  school: schoolArea,
+  students: studentsArea,
+};

@@ -1,0 +1,16 @@
+import { dashboardApi } from '@talaan/core/dashboard/api';
+
+import { readGradeReport } from '../grades/report';
+import { studentInReach } from '../http/reach';
+import { route, type Area } from '../http/route';
+
+export const dashboardArea: Area = {
+  routes: [
+    // Each figure comes from its own area's reader, so a card can't disagree with its screen.
+    route(dashboardApi.read, async (call) => {
+      const studentId = await studentInReach(call, undefined);
+      const [grades] = await Promise.all([readGradeReport(call.db, studentId, call.yearId)]);
+      return { grades };
+    }),
+  ],
+};

@@ -1,0 +1,58 @@
+import { schoolApi, sectionsApi, subjectsApi } from '@talaan/core/school/api';
+import { sql } from 'kysely';
+
+import { lockRecord, updateRecord } from '../db/records';
+import { recordRoutes } from '../http/recordRoutes';
+import { route, type Area } from '../http/route';
+import { classRoutes } from './classes';
+import { listTeachers, teacherCheck } from './teachers';
+import { yearRoutes } from './years';
+
+export const schoolArea: Area = {
+  routes: [
+    route(schoolApi.update, async ({ db, caller }, { version, ...fields }) => {
+      await lockRecord(db, 'schools', caller.schoolId, version);
+      return updateRecord(db, 'schools', caller.schoolId, fields);
+    }),
+    route(schoolApi.teachers, ({ db }) => listTeachers(db)),
+
+    route(subjectsApi.list, ({ db }) =>
+      db.selectFrom('subjects').selectAll().orderBy('name').orderBy('code').execute(),
+    ),
+    ...recordRoutes(subjectsApi, 'subjects'),
+
+    route(sectionsApi.list, ({ db, yearId }) =>
+      db
+        .selectFrom('sections')
+        .leftJoin('users', 'users.id', 'sections.adviserId')
+        .selectAll('sections')
+        .select([
+          'users.name as adviserName',
+          sql<number>`(select count(*) from enrollments where section_id = sections.id and left_on is null)`.as(
+            'studentCount',
+          ),
+          sql<number>`(select count(*) from classes where section_id = sections.id)`.as('classCount'),
+        ])
+        .where('yearId', '=', yearId)
+        .orderBy('gradeLevel')
+        .orderBy('sections.name')
+        .execute(),
+    ),
+    ...recordRoutes(sectionsApi, 'sections', {
+      fixed: ['yearId'],
+      async prepare({ db }, fields, current) {
+        const checkTeacher = await teacherCheck(db);
+        checkTeacher('adviserId', fields.adviserId, current?.adviserId);
+        return fields;
+      },
+    }),
+
+    ...yearRoutes,
+    ...classRoutes,
+  ],
+  unique: {
+    school_years_label_key: ['label', 'yearLabelTaken'],
+    sections_name_key: ['name', 'sectionTaken'],
+    subjects_code_key: ['code', 'subjectCodeTaken'],
+  },
+};

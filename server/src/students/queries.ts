@@ -1,0 +1,96 @@
+import { SEARCH_PAGE_SIZE } from '@talaan/core/students/api';
+import { foldedWords } from '@talaan/core/students/names';
+import { sql, type Expression } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import { prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
+
+export const nameColumns = ['firstName', 'middleName', 'lastName', 'suffix'] as const;
+
+/** Boys, then girls, each by surname: the order of DepEd's forms and of teachers' class records. */
+export const rosterOrder = sql`students.sex desc nulls last, students.search_text`;
+
+function placementIn(db: Db, yearId: Expression<string> | string | null) {
+  return jsonObjectFrom(
+    db
+      .selectFrom('enrollments')
+      .innerJoin('sections', 'sections.id', 'enrollments.sectionId')
+      .select(['gradeLevel', 'sections.name as sectionName'])
+      .where('enrollments.studentId', '=', sql.ref<string>('students.id'))
+      .where('enrollments.yearId', '=', yearId),
+  ).as('placement');
+}
+
+const identityColumns = ['id', 'studentNo', 'lrn', ...nameColumns] as const;
+
+export function readIdentity(db: Db, id: string, yearId: string | null) {
+  return db
+    .selectFrom('students')
+    .select([...identityColumns, placementIn(db, yearId)])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}
+
+const findPage = prepared<{
+  patterns: string[];
+  sectionId?: string;
+  yearId: string | null;
+  offset: number;
+}>()((db, arg) =>
+  db
+    .selectFrom(
+      db
+        .selectFrom('students')
+        .select([...identityColumns, 'searchText'])
+        .where(sql<boolean>`search_text like all (${arg('patterns')})`)
+        .where(
+          sql<boolean>`(${arg('sectionId')}::uuid is null
+              or id in (select student_id from enrollments where section_id = ${arg('sectionId')}))`,
+        )
+        .orderBy('searchText')
+        .limit(sql.lit(SEARCH_PAGE_SIZE + 1))
+        .offset(arg('offset'))
+        .as('students'),
+    )
+    .select([...identityColumns, placementIn(db, arg('yearId'))])
+    .orderBy('searchText'),
+);
+
+export async function searchStudents(
+  db: Db,
+  yearId: string | null,
+  { q, sectionId, page }: { q: string; sectionId?: string; page: number },
+) {
+  // Folding leaves only letters and digits, so no word holds a wildcard.
+  const patterns = foldedWords(q).map((word) => `%${word}%`);
+  const found = await findPage(db, { patterns, sectionId, yearId, offset: (page - 1) * SEARCH_PAGE_SIZE });
+  return { students: found.slice(0, SEARCH_PAGE_SIZE), hasMore: found.length > SEARCH_PAGE_SIZE };
+}
+
+export const findProfile = prepared<{ studentId: string }>()((db, arg) =>
+  db
+    .selectFrom('students')
+    .selectAll()
+    .select((eb) => [
+      jsonArrayFrom(
+        eb
+          .selectFrom('guardians')
+          .selectAll('guardians')
+          .whereRef('studentId', '=', 'students.id')
+          .orderBy('isPrimary', 'desc')
+          .orderBy('name'),
+      ).as('guardians'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('enrollments')
+          .innerJoin('sections', 'sections.id', 'enrollments.sectionId')
+          .innerJoin('schoolYears', 'schoolYears.id', 'enrollments.yearId')
+          .selectAll('enrollments')
+          .select(['gradeLevel', 'sections.name as sectionName', 'label as yearLabel'])
+          .whereRef('studentId', '=', 'students.id')
+          .orderBy('startsOn', 'desc'),
+      ).as('enrollments'),
+    ])
+    .where('id', '=', arg('studentId')),
+);

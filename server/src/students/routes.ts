@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+
+import { guardiansApi, studentsApi, type StudentFields } from '@talaan/core/students/api';
+
+import { issuePassword } from '../accounts/passwords';
+import { findAccount } from '../accounts/queries';
+import { deleteRecord, findRepeat, lockRecord } from '../db/records';
+import { studentInReach } from '../http/reach';
+import { recordRoutes } from '../http/recordRoutes';
+import { Refusal } from '../http/refusal';
+import { route, type Area, type Call } from '../http/route';
+import { enrollmentRoutes, enrollStudents, yearOfSection } from './enrollments';
+import { findProfile, readIdentity, searchStudents } from './queries';
+import { saveStudents } from './saveStudents';
+import { studentClassRoutes } from './studentClasses';
+
+async function saveStudent({ db, caller, today }: Call, id: string, fields: StudentFields) {
+  if (fields.birthDate && fields.birthDate > today) throw Refusal.at('birthDate', 'bornInFuture');
+  const [student] = await saveStudents(db, [{ ...fields, id }], caller);
+  return student!;
+}
+
+export const studentsArea: Area = {
+  routes: [
+    route(studentsApi.search, ({ db, yearId }, search) => searchStudents(db, yearId, search)),
+
+    route(studentsApi.identity, ({ db, yearId }, { id }) => readIdentity(db, id, yearId)),
+
+    route(studentsApi.profile, async (call, input) => {
+      // Contacts are today's, so last year's teacher doesn't reach them.
+      const studentId = await studentInReach({ ...call, yearId: call.caller.activeYearId }, input.studentId);
+      const [profile] = await findProfile(call.db, { studentId });
+      if (!profile) throw new Refusal(404, 'notFound');
+      return profile;
+    }),
+
+    route(studentsApi.create, async (call, { sectionId, enteredOn, issueAccount, ...fields }) => {
+      const { db, caller, now } = call;
+      const repeat = await findRepeat(db, 'students', fields);
+      if (repeat) return { ...repeat, issued: null };
+
+      const student = await saveStudent(call, fields.id ?? randomUUID(), fields);
+      if (sectionId) {
+        const yearId = await yearOfSection(db, sectionId, enteredOn);
+        await enrollStudents(db, [{ studentId: student.id, yearId, sectionId, enteredOn }]);
+      }
+      const account = issueAccount && (await findAccount(db, student.studentNo));
+      return { ...student, issued: account ? await issuePassword(db, account.id, caller, now) : null };
+    }),
+
+    route(studentsApi.update, async (call, { id, version, ...fields }) => {
+      await lockRecord(call.db, 'students', id, version);
+      return saveStudent(call, id, fields);
+    }),
+
+    route(studentsApi.remove, ({ db }, { id }) => deleteRecord(db, 'students', id)),
+
+    ...recordRoutes(guardiansApi, 'guardians', {
+      async prepare({ db }, fields, current) {
+        if (fields.isPrimary && !current?.isPrimary) {
+          await db
+            .updateTable('guardians')
+            .set({ isPrimary: false })
+            .where('studentId', '=', fields.studentId)
+            .execute();
+        }
+        return fields;
+      },
+    }),
+
+    ...enrollmentRoutes,
+    ...studentClassRoutes,
+  ],
+  unique: {
+    users_login_key: ['studentNo', 'loginTaken'],
+    students_lrn_key: ['lrn', 'lrnTaken'],
+    enrollments_year_key: ['sectionId', 'alreadyEnrolled'],
+    enrollment_classes_subject_key: ['classIds', 'oneClassPerSubject'],
+  },
+};
