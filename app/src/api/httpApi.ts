@@ -1,0 +1,31 @@
+import { requestOf } from '@talaan/core/api/endpoint';
+import { errorReply } from '@talaan/core/api/errors';
+import axios from 'axios';
+
+import { ApiError, TIMEOUT_MS, type Api } from './api';
+
+export function httpApi(baseURL: string): Api {
+  const http = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
+
+  return {
+    async send(endpoint, sent, { language, token, cached }) {
+      const { method, url, body } = requestOf(endpoint, sent);
+      const headers = {
+        'Accept-Language': language,
+        Authorization: token && `Bearer ${token}`,
+        'If-None-Match': cached?.etag,
+      };
+      const response = await http.request({ method, url, data: body, headers }).catch(() => null);
+
+      if (response?.status === 304 && cached) return cached;
+      if (response?.status === 200 && typeof response.data === 'object') {
+        return { reply: response.data, etag: response.headers.etag };
+      }
+      const refusal = errorReply.safeParse(response?.data).data;
+      if (response && refusal) throw new ApiError(response.status, refusal);
+      if (response && response.status >= 500) throw ApiError.of(response.status, 'unavailable', language);
+      // Any other answer isn't Talaan's: a Wi-Fi sign-in page, say.
+      throw ApiError.of(0, 'noConnection', language);
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ApiError } from '../api/api';
+import { showToast } from '../stores/toast';
+import { radius, spacing } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const tones = { main: 'onFill', soft: 'accent', plain: 'accent', danger: 'danger' } as const;
+
+interface Props {
+  label: string;
+  /** While a returned promise runs, the button is busy and ignores presses. Its ApiError becomes a toast. */
+  onPress: () => unknown;
+  kind?: keyof typeof tones;
+  icon?: string;
+  /** For screen readers, where the label alone doesn't say what it acts on. */
+  spokenLabel?: string;
+  busy?: boolean;
+  disabled?: boolean;
+  grow?: boolean;
+}
+
+export function Button({ label, onPress, kind = 'main', icon, spokenLabel, busy, disabled, grow }: Props) {
+  const theme = useTheme();
+  const [running, setRunning] = useState(false);
+  const waiting = running || !!busy;
+  const tone = tones[kind];
+
+  async function press() {
+    const work = waiting ? undefined : onPress();
+    if (!(work instanceof Promise)) return;
+    setRunning(true);
+    try {
+      await work;
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      showToast(error.message, 'danger');
+    } finally {
+      setRunning(false);
+    }
+  }
+
+  return (
+    <Touchable
+      aria-label={spokenLabel ?? label}
+      aria-busy={waiting}
+      disabled={disabled}
+      onPress={press}
+      style={[
+        styles.button,
+        kind === 'plain'
+          ? styles.plain
+          : { backgroundColor: kind === 'main' ? theme.fill : theme[tone].tint },
+        grow && styles.grow,
+        disabled && styles.disabled,
+      ]}
+    >
+      {waiting ? <Spinner color={theme[tone].text} /> : icon && <Icon name={icon} tone={tone} size={14} />}
+      <Text variant="strong" tone={tone} centered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    minHeight: 46,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.pill,
+  },
+  plain: { paddingHorizontal: spacing.sm },
+  grow: { flexGrow: 1 },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+});

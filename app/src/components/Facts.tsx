@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+import { Text } from './Text';
+
+export const NO_VALUE = '—';
+
+/** Labelled values, in as many columns as fit. */
+export function Facts({ facts }: { facts: [label: string, value: string | null | undefined][] }) {
+  return (
+    <View style={styles.grid}>
+      {facts.map(([label, value]) => (
+        <View key={label} style={[styles.fact, (value?.length ?? 0) > 18 && styles.long]}>
+          <Text variant="label">{label}</Text>
+          <Text selectable>{value || NO_VALUE}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
+  fact: { width: '50%', gap: 2, paddingRight: spacing.sm },
+  long: { minWidth: 240 },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  detail?: string | null;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, detail, leading, trailing, onPress }: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <Row style={styles.middle}>
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          {!!detail && <Text variant="caption">{detail}</Text>}
+        </View>
+        {trailing}
+      </Row>
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+      <Icon name="chevron-right" size={13} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  middle: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
+});

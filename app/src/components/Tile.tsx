@@ -1,0 +1,57 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Tone } from '../theme/colors';
+import { READABLE_WIDTH, spacing } from '../theme/tokens';
+import { useCardStyles } from './Card';
+import { IconSquare } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: string;
+  tone: Tone;
+  title: string;
+  /** The tile's figure, where it has one. */
+  value?: string;
+  caption: string;
+  onPress: () => void;
+}
+
+export function Tile({ icon, tone, title, value, caption, onPress }: Props) {
+  return (
+    <Touchable onPress={onPress} style={[useCardStyles().card, styles.tile, !!value && styles.withValue]}>
+      <Row>
+        <IconSquare name={icon} tone={tone} />
+        {!!value && <Text variant="strong">{title}</Text>}
+      </Row>
+      <View style={styles.words}>
+        <Text variant={value ? 'figure' : 'strong'}>{value ?? title}</Text>
+        <Text variant="caption">{caption}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Two columns on a phone, one with large text, and `most` where there is room. */
+export function TileGrid({ children, most = 2 }: { children: ReactNode; most?: number }) {
+  const { width, fontScale } = useWindowDimensions();
+  const room = width / fontScale;
+  const columns = room < 300 ? 1 : room < READABLE_WIDTH ? 2 : most;
+  return (
+    <View style={styles.grid}>
+      {Children.map(Children.toArray(children), (tile) => (
+        <View style={[styles.slot, { width: `${100 / columns}%` }]}>{tile}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
+  slot: { padding: spacing.md / 2 },
+  tile: { flexGrow: 1 },
+  withValue: { justifyContent: 'space-between' },
+  words: { gap: 2 },
+});

@@ -1,0 +1,82 @@
+import type { Phrases } from '@talaan/core/common/phrases';
+
+export const school = {
+  title: ['School', 'Paaralan'],
+  caption: ['Years, sections and subjects', 'Mga taon, seksyon at asignatura'],
+
+  years: ['School years', 'Mga taong panuruan'],
+  yearsCaption: ['Dates, grading and the active year', 'Mga petsa, pagmamarka at aktibong taon'],
+  addYear: ['Add school year', 'Magdagdag ng taon'],
+  noYears: ['No school years yet', 'Wala pang taong panuruan'],
+  noYearsHint: [
+    'Sections, enrollments and grades all belong to one.',
+    'Dito nakapaloob ang mga seksyon, enrollment at marka.',
+  ],
+  yearNameHint: ['Such as 2026-2027', 'Gaya ng 2026-2027'],
+  startsOn: ['First day', 'Unang araw'],
+  endsOn: ['Last day', 'Huling araw'],
+  periods: ['Grading periods', 'Mga markahan'],
+  fourQuarters: ['4 quarters', '4 na markahan'],
+  threeTerms: ['3 terms', '3 termino'],
+  rounding: ['Finals and GPA', 'Pinal na marka at GPA'],
+  twoDecimals: ['2 decimals', '2 decimal'],
+  wholeNumbers: ['Whole numbers', 'Buong bilang'],
+  schemeHint: [
+    'Both are fixed once a grade of the year is locked.',
+    'Hindi na mababago ang dalawa kapag may naka-lock nang marka.',
+  ],
+  active: ['Active', 'Aktibo'],
+  setActive: ['Set active', 'Gawing aktibo'],
+  activateQuestion: ['Make {{label}} the active year?', 'Gawing aktibong taon ang {{label}}?'],
+  activateWarning: ['Everyone’s screens will open on it.', 'Dito na magbubukas ang mga screen ng lahat.'],
+
+  subject: ['Subject', 'Asignatura'],
+  subjects: ['Subjects', 'Mga asignatura'],
+  subjectsCaption: ['Codes, names and units', 'Mga code, pangalan at yunit'],
+  addSubject: ['Add subject', 'Magdagdag ng asignatura'],
+  noSubjects: ['No subjects yet', 'Wala pang asignatura'],
+  noSubjectsHint: [
+    'Add each once, then give it to any section.',
+    'Idagdag ang bawat isa, saka ibigay sa alinmang seksyon.',
+  ],
+  code: ['Code', 'Code'],
+  units: ['Units', 'Yunit'],
+  units_one: ['{{count}} unit', '{{count}} yunit'],
+  units_other: ['{{count}} units', '{{count}} na yunit'],
+  unitsHint: [
+    'Its weight in the GPA, for classes added from now on. The four parts of MAPEH take 0.25 each.',
+    'Ang timbang nito sa GPA, para sa mga klaseng idadagdag pa. Tig-0.25 ang apat na bahagi ng MAPEH.',
+  ],
+
+  section: ['Section', 'Seksyon'],
+  sections: ['Sections', 'Mga seksyon'],
+  sectionsCaption: ['Advisers, subjects and teachers', 'Mga tagapayo, asignatura at guro'],
+  addSection: ['Add section', 'Magdagdag ng seksyon'],
+  noSections: ['No sections for this school year yet', 'Wala pang seksyon sa taong panuruang ito'],
+  gradeLevel: ['Grade level', 'Baitang'],
+  adviser: ['Adviser', 'Tagapayo'],
+  noAdviser: ['No adviser', 'Walang tagapayo'],
+  startTime: ['Start time', 'Oras ng simula'],
+  ownStartHint: [
+    'Only for a shift that doesn’t start at {{time}}.',
+    'Para lang sa shift na hindi nagsisimula nang {{time}}.',
+  ],
+  subjectCount_one: ['{{count}} subject', '{{count}} asignatura'],
+  subjectCount_other: ['{{count}} subjects', '{{count}} na asignatura'],
+  classes: ['Subjects and teachers', 'Mga asignatura at guro'],
+  classesHint: [
+    'Tick the subjects that this section takes.',
+    'Lagyan ng tsek ang mga asignatura ng seksyong ito.',
+  ],
+  teacher: ['Teacher', 'Guro'],
+  noTeacher: ['No teacher yet', 'Wala pang guro'],
+  runsIn: ['Runs in', 'Itinuturo sa'],
+
+  settings: ['School settings', 'Mga setting ng paaralan'],
+  settingsCaption: ['Name, start time and time zone', 'Pangalan, oras ng simula at time zone'],
+  startTimeHint: [
+    'A student who comes in after it is late.',
+    'Huli ang mag-aaral na dumating pagkalipas nito.',
+  ],
+  timeZone: ['Time zone', 'Time zone'],
+} satisfies Phrases;

@@ -1,0 +1,23 @@
+import type { Permission } from '@talaan/core/accounts/permissions';
+import type { ParseKeys } from 'i18next';
+import { createContext, use } from 'react';
+
+import type { Tone } from '../theme/colors';
+import type { RouteTaking } from './routes';
+
+/** A tile on Staff Home, and an entry in the side bar. */
+export interface Module {
+  title: ParseKeys;
+  caption: ParseKeys;
+  icon: string;
+  tone: Tone;
+  needs: Permission;
+  route: RouteTaking<undefined>;
+  /** Its page about one student. */
+  studentPage?: { title: ParseKeys; route: RouteTaking<{ studentId: string }> };
+}
+
+export const ModulesContext = createContext<Module[]>([]);
+
+/** The modules that the signed-in staff member's roles allow. */
+export const useModules = () => use(ModulesContext);

@@ -1,0 +1,5 @@
+import type { AppArea } from '../../navigation/area';
+
+export type AttendanceRoutes = Record<never, never>;
+
+export const attendanceArea: AppArea<AttendanceRoutes> = { screens: {} };
