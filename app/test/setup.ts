@@ -11,5 +11,6 @@ jest.mock(
 
 beforeEach(() => jest.useFakeTimers());
 
-// Its native module exists only on a device.
+// Their native modules exist only on a device.
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
