@@ -1,4 +1,5 @@
 import { accountProblems } from './accounts/problems';
+import { attendanceProblems } from './attendance/problems';
 import { commonProblems } from './common/problems';
 import { gradeProblems } from './grades/problems';
 import { schoolProblems } from './school/problems';
@@ -7,6 +8,7 @@ import { studentProblems } from './students/problems';
 /** Every message that a form or the API gives for a refusal. */
 export const problems = {
   ...accountProblems,
+  ...attendanceProblems,
   ...commonProblems,
   ...gradeProblems,
   ...schoolProblems,

@@ -11,11 +11,13 @@ interface RecordKind {
 
 /** What each audited table holds, by its name in the database. The log shows no table that is missing here. */
 export const recordKinds: Record<string, RecordKind> = {
+  attendance_days: { name: ['Attendance', 'Pagpasok'], readWith: 'attendance.readSections' },
   classes: { name: ['Classes', 'Mga klase'], readWith: 'school.read' },
   enrollment_classes: { name: ['Students’ classes', 'Mga klase ng mag-aaral'], readWith: 'students.read' },
   enrollments: { name: ['Enrollments', 'Mga enrollment'], readWith: 'students.read' },
   grades: { name: ['Grades', 'Mga marka'], readWith: 'grades.readDrafts' },
   guardians: { name: ['Guardians', 'Mga tagapag-alaga'], readWith: 'students.read' },
+  no_class_days: { name: ['No-class days', 'Mga araw na walang pasok'], readWith: 'school.read' },
   past_sections: { name: ['Section changes', 'Mga paglipat ng seksyon'], readWith: 'students.read' },
   school_years: { name: ['School years', 'Mga taong panuruan'], readWith: 'school.read' },
   schools: { name: ['School settings', 'Mga setting ng paaralan'], readWith: 'school.read' },

@@ -1,11 +1,13 @@
 import * as z from 'zod';
 
 import { endpoint } from '../api/endpoint';
+import { attendanceGlance } from '../attendance/api';
 import { yearFilter } from '../common/fields';
 import { gradesGlance } from '../grades/api';
 
 const dashboard = z.object({
   grades: gradesGlance,
+  attendance: attendanceGlance,
 });
 export type Dashboard = z.infer<typeof dashboard>;
 

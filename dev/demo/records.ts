@@ -1,5 +1,6 @@
 import type { Db } from '@talaan/server/db/tables';
 
+import { seedAttendance } from './attendance';
 import { seedGrades } from './grades';
 import type { Random } from './random';
 import type { DemoSchool } from './school';
@@ -7,4 +8,7 @@ import type { DemoSchool } from './school';
 export type RecordSeeder = (db: Db, school: DemoSchool, random: Random) => Promise<void>;
 
 /** Each area's records, and who the audit log says entered them. */
-export const recordSeeders: [keyof DemoSchool['staffIds'], RecordSeeder][] = [['registrar', seedGrades]];
+export const recordSeeders: [keyof DemoSchool['staffIds'], RecordSeeder][] = [
+  ['registrar', seedGrades],
+  ['registrar', seedAttendance],
+];

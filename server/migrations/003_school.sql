@@ -14,6 +14,14 @@ create table school_years (
 create unique index on school_years (school_id) where active;
 call audit('school_years');
 
+-- A dated record belongs to the latest year that had started by then, or else to the first.
+create view year_spans with (security_invoker) as
+  select school_id, id as year_id,
+    case when lag(id) over years is null then '1900-01-01' else starts_on end as first_day,
+    coalesce(lead(starts_on) over years - 1, '2199-12-31') as last_day
+  from school_years
+  window years as (partition by school_id order by starts_on);
+
 create table subjects (
   school_id uuid not null default current_school() references schools,
   id uuid not null default gen_random_uuid(),

@@ -1,4 +1,5 @@
 import { accountsArea } from './accounts/routes';
+import { attendanceArea } from './attendance/routes';
 import { auditArea } from './audit/routes';
 import { dashboardArea } from './dashboard/routes';
 import { gradesArea } from './grades/routes';
@@ -8,6 +9,7 @@ import { studentsArea } from './students/routes';
 
 export const areas: Record<string, Area> = {
   accounts: accountsArea,
+  attendance: attendanceArea,
   audit: auditArea,
   dashboard: dashboardArea,
   grades: gradesArea,

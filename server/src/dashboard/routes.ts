@@ -1,5 +1,6 @@
 import { dashboardApi } from '@talaan/core/dashboard/api';
 
+import { readAttendanceGlance } from '../attendance/readers';
 import { readGradeReport } from '../grades/report';
 import { studentInReach } from '../http/reach';
 import { route, type Area } from '../http/route';
@@ -9,8 +10,11 @@ export const dashboardArea: Area = {
     // Each figure comes from its own area's reader, so a card can't disagree with its screen.
     route(dashboardApi.read, async (call) => {
       const studentId = await studentInReach(call, undefined);
-      const [grades] = await Promise.all([readGradeReport(call.db, studentId, call.yearId)]);
-      return { grades };
+      const [grades, attendance] = await Promise.all([
+        readGradeReport(call.db, studentId, call.yearId),
+        readAttendanceGlance(call.db, studentId, call.yearId, call.today),
+      ]);
+      return { grades, attendance };
     }),
   ],
 };

@@ -2,6 +2,7 @@ import type { Saved } from '@talaan/core/api/records';
 import type { Generated, Kysely, Selectable } from 'kysely';
 
 import type { AccountTables } from '../accounts/tables';
+import type { AttendanceTables } from '../attendance/tables';
 import type { AuditTables } from '../audit/tables';
 import type { GradeTables } from '../grades/tables';
 import type { SchoolTables } from '../school/tables';
@@ -14,7 +15,8 @@ export type RecordTable<Fields> = Omit<Fields, keyof Saved> & {
   version: Generated<number>;
 };
 
-export interface Tables extends AccountTables, AuditTables, GradeTables, SchoolTables, StudentTables {}
+export interface Tables
+  extends AccountTables, AttendanceTables, AuditTables, GradeTables, SchoolTables, StudentTables {}
 
 /** A connection that sees one school's rows. */
 export type Db = Kysely<Tables>;

@@ -14,6 +14,7 @@ export interface SchoolTables {
     startTime: Generated<string>;
   };
   schoolYears: RecordTable<SchoolYear>;
+  yearSpans: { yearId: string; firstDay: string; lastDay: string };
   subjects: RecordTable<Subject>;
   sections: RecordTable<Section>;
   classes: RecordTable<SchoolClass>;

@@ -1,0 +1,53 @@
+import { LONG_ABSENCE_DAYS } from '@talaan/core/attendance/rules';
+import { sql } from 'kysely';
+
+import { coversSection } from '../http/reach';
+import type { Call } from '../http/route';
+import { nameColumns } from '../students/queries';
+import { appliesToStudent, fallsWithin } from './noClassDays';
+import { findYearOf } from './overview';
+
+/** The absences since the last school day on which the student of `stay` was anything else. */
+function runOfAbsences(yearStart: string, today: string) {
+  const schoolDays = sql`attendance_days day
+    where day.student_id = stay.student_id and day.date between ${yearStart} and ${today} and not exists (
+      select from no_class_days
+      where ${fallsWithin(sql`day.date`)} and ${appliesToStudent(sql`stay.student_id`, sql`stay.year_id`)})`;
+  return sql<{ days: number; since: string }>`(
+    select count(*) as days, min(day.date) as since from ${schoolDays} and day.status = 'absent' and day.date > coalesce(
+      (select day.date from ${schoolDays} and day.status <> 'absent' order by day.date desc limit 1), '-infinity'))`;
+}
+
+export async function readFollowUps(call: Call) {
+  const { db, today } = call;
+  const [year] = await findYearOf(db, { date: today });
+  if (!year) return { longAbsences: [], scannedWhileAbsent: [] };
+
+  const students = db
+    .selectFrom('sectionStays as stay')
+    .innerJoin('sections', 'sections.id', 'stay.sectionId')
+    .innerJoin('students', 'students.id', 'stay.studentId')
+    .select(['stay.studentId', ...nameColumns, 'gradeLevel', 'sections.name as sectionName', 'adviserId'])
+    .where('stay.yearId', '=', year.id)
+    .where(sql<boolean>`${today} between stay.first_day and stay.last_day`)
+    .where((eb) => coversSection(call, eb.ref('stay.sectionId')));
+
+  const [longAbsences, scannedWhileAbsent] = await Promise.all([
+    students
+      .crossJoinLateral(runOfAbsences(year.startsOn, today).as('run'))
+      .select(['run.days', 'run.since'])
+      .where('run.days', '>=', LONG_ABSENCE_DAYS)
+      .orderBy('run.days', 'desc')
+      .orderBy('searchText')
+      .execute(),
+    students
+      .innerJoin('attendanceDays as day', 'day.studentId', 'stay.studentId')
+      .select(['day.date', sql<string>`day.last_scan`.as('time')])
+      .where(sql<boolean>`day.status = 'absent' and day.last_scan is distinct from day.seen_scan`)
+      .where('day.date', '>=', year.startsOn)
+      .orderBy('day.date', 'desc')
+      .orderBy('searchText')
+      .execute(),
+  ]);
+  return { longAbsences, scannedWhileAbsent };
+}

@@ -1,0 +1,46 @@
+import type { SavedScan } from '@talaan/core/attendance/api';
+import { timesOf } from '@talaan/core/attendance/marks';
+import { wallClock } from '@talaan/core/common/dates';
+import { sql } from 'kysely';
+
+import { loginKeyOf } from '../accounts/queries';
+import { Refusal } from '../http/refusal';
+import type { Call } from '../http/route';
+import { nameColumns } from '../students/queries';
+
+export async function recordScan(
+  { db, caller, now }: Call,
+  { code, secondsAgo }: { code: string; secondsAgo: number },
+): Promise<SavedScan> {
+  const student = await db
+    .selectFrom('students')
+    .select(['id', ...nameColumns])
+    .where(
+      'id',
+      '=',
+      sql<string>`coalesce(
+        (select id from students where lrn = ${code}), (select student_id from users where login_key = ${loginKeyOf(code)}))`,
+    )
+    .executeTakeFirst();
+  if (!student) throw Refusal.at('code', 'unknownScan');
+
+  // The gate's own clock may be wrong, so it says only how long ago the scan was.
+  const { date, time: withSeconds } = wallClock(new Date(now.getTime() - 1000 * secondsAgo), caller.timeZone);
+  const time = withSeconds.slice(0, 5);
+  const day = await db
+    .insertInto('attendanceDays')
+    .values({ studentId: student.id, date, firstScan: time, lastScan: time })
+    .onConflict((conflict) =>
+      conflict.columns(['schoolId', 'studentId', 'date']).doUpdateSet({
+        firstScan: sql`least(attendance_days.first_scan, excluded.first_scan)`,
+        lastScan: sql`greatest(attendance_days.last_scan, excluded.last_scan)`,
+      }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return {
+    ...student,
+    time,
+    direction: timesOf({ ...day, timeOut: null, lastScan: time }).timeOut ? 'out' : 'in',
+  };
+}
