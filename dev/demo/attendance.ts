@@ -32,7 +32,7 @@ export const seedAttendance: RecordSeeder = async (db, { today, years, sections,
   await sql`
     insert into attendance_days (student_id, date, status, late_minutes, first_scan, last_scan)
     select student_id, date,
-      case when date = ${today} and section_id = any (${untaken}) then null else status end as marked,
+      case when date = ${today} and section_id = any (${untaken}) then null else status end,
       case when status = 'late' and not (date = ${today} and section_id = any (${untaken})) then minutes else 0 end,
       came, case when date = ${today} or came is null then came else '16:' || lpad((dice % 45)::text, 2, '0') end
     from (
@@ -41,7 +41,7 @@ export const seedAttendance: RecordSeeder = async (db, { today, years, sections,
       where extract(isodow from day) < 6 and not exists (
         select from no_class_days where grade_levels = '{}' and day between date and coalesce(last_date, date))
     ) as calendar
-    join enrollments using (year_id)
+    join (select student_id, section_id, year_id from enrollments) as enrolled using (year_id)
     join students on students.id = student_id,
     lateral (select hashtext(student_no || date) & 1048575 as dice offset 0) as rolled,
     lateral (select case
