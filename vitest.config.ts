@@ -6,6 +6,7 @@ export default defineConfig({
     setupFiles: 'server/test/support/seeded.ts',
     // Far from any school's zone, so that a date taken from the server's clock shows up as wrong.
     env: { TZ: 'America/Los_Angeles' },
+    execArgv: ['--import', './dev/server/tsxInThreads.js'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

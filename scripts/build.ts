@@ -16,7 +16,7 @@ async function replaceFolder(folder: string, source: string) {
 async function buildServer() {
   const { '@talaan/core': bundled, ...dependencies } = serverPackage.dependencies;
   await build({
-    entryPoints: ['server/src/main.ts', 'server/src/admin.ts'],
+    entryPoints: ['server/src/main.ts', 'server/src/admin.ts', 'server/src/workerTasks.ts'],
     outdir: 'dist/server',
     bundle: true,
     platform: 'node',

@@ -20,6 +20,8 @@ export interface Endpoint<
   /** The query of a GET or DELETE, otherwise the body. */
   input: Input;
   reply: Reply;
+  /** The kind of file that a `fileEndpoint` replies with. */
+  file?: 'pdf' | 'xlsx';
 }
 
 export const noInput = z.object({});

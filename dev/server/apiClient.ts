@@ -1,5 +1,13 @@
 import { authApi } from '@talaan/core/accounts/api';
 import { requestOf, type Endpoint, type ReplyOf, type Sent } from '@talaan/core/api/endpoint';
+import { fileOf } from '@talaan/core/api/files';
+
+async function bodyOf(response: Response) {
+  const disposition = response.headers.get('content-disposition');
+  if (disposition) return fileOf(disposition, await response.arrayBuffer());
+  const text = await response.text();
+  return text && JSON.parse(text);
+}
 
 /** Calls a running server, for tests and the benchmark. */
 export function apiClient(origin: string, token?: string) {
@@ -18,8 +26,7 @@ export function apiClient(origin: string, token?: string) {
         ...headers,
       },
     });
-    const text = await response.text();
-    return { status: response.status, headers: response.headers, body: text && JSON.parse(text) };
+    return { status: response.status, headers: response.headers, body: await bodyOf(response) };
   }
 
   return {

@@ -4,6 +4,7 @@ import { auditArea } from './audit/routes';
 import { dashboardArea } from './dashboard/routes';
 import { gradesArea } from './grades/routes';
 import type { Area } from './http/route';
+import { printingArea } from './printing/routes';
 import { schoolArea } from './school/routes';
 import { studentsArea } from './students/routes';
 
@@ -13,6 +14,7 @@ export const areas: Record<string, Area> = {
   audit: auditArea,
   dashboard: dashboardArea,
   grades: gradesArea,
+  printing: printingArea,
   school: schoolArea,
   students: studentsArea,
 };

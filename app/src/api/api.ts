@@ -18,6 +18,8 @@ export interface SendOptions<Reply> {
 }
 
 export interface Api {
+  /** The server's, which is also where a browser finds the app. */
+  address: string;
   /** Rejects with an ApiError. */
   send<E extends Endpoint>(
     endpoint: E,

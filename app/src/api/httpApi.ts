@@ -1,13 +1,24 @@
 import { requestOf } from '@talaan/core/api/endpoint';
 import { errorReply } from '@talaan/core/api/errors';
-import axios from 'axios';
+import { fileOf } from '@talaan/core/api/files';
+import axios, { type AxiosRequestConfig } from 'axios';
 
 import { ApiError, TIMEOUT_MS, type Api } from './api';
+
+const asFile: AxiosRequestConfig = {
+  // A file takes longer to make and to carry than a screen's data.
+  timeout: 20 * TIMEOUT_MS,
+  responseType: 'arraybuffer',
+  transformResponse: (content: ArrayBuffer, { 'content-disposition': disposition }) =>
+    disposition ? fileOf(disposition, content) : JSON.parse(new TextDecoder().decode(content)),
+};
 
 export function httpApi(baseURL: string): Api {
   const http = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
 
   return {
+    address: baseURL,
+
     async send(endpoint, sent, { language, token, cached }) {
       const { method, url, body } = requestOf(endpoint, sent);
       const headers = {
@@ -15,7 +26,9 @@ export function httpApi(baseURL: string): Api {
         Authorization: token && `Bearer ${token}`,
         'If-None-Match': cached?.etag,
       };
-      const response = await http.request({ method, url, data: body, headers }).catch(() => null);
+      const response = await http
+        .request({ method, url, data: body, headers, ...(endpoint.file && asFile) })
+        .catch(() => null);
 
       if (response?.status === 304 && cached) return cached;
       if (response?.status === 200 && typeof response.data === 'object') {

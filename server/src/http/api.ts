@@ -1,13 +1,18 @@
 import etag from '@fastify/etag';
 import swagger from '@fastify/swagger';
-import { API_PREFIX, hasBody } from '@talaan/core/api/endpoint';
+import { API_PREFIX, hasBody, type Endpoint } from '@talaan/core/api/endpoint';
 import { errorReply } from '@talaan/core/api/errors';
+import { mediaTypes } from '@talaan/core/api/files';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
 import { errorHandler } from './errorHandler';
 import { pathSchema, type Area, type RouteServices } from './route';
+
+function responseOf({ file, reply }: Endpoint) {
+  return file ? { content: { [mediaTypes[file]]: { schema: z.file() } } } : reply;
+}
 
 export async function api(
   server: FastifyInstance,
@@ -49,7 +54,7 @@ export async function api(
           security: endpoint.needs === 'nothing' ? [] : [{ token: [] }],
           params: pathSchema(endpoint),
           [hasBody(endpoint) ? 'body' : 'querystring']: endpoint.input,
-          response: { 200: endpoint.reply, default: errorReply },
+          response: { 200: responseOf(endpoint), default: errorReply },
         },
         onRequest: admit ? [(request) => admit(request, services)] : [],
         errorHandler: errorHandler(unique),

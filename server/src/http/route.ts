@@ -18,11 +18,11 @@ export interface RouteServices extends Services {
   jobs: Jobs;
 }
 
-export interface Route {
+export interface Route<Result = unknown> {
   endpoint: Endpoint;
   /** Runs before the body is read. */
   admit?(request: FastifyRequest, services: RouteServices): Promise<void>;
-  answer(request: FastifyRequest, services: RouteServices, reply: FastifyReply): Promise<unknown>;
+  answer(request: FastifyRequest, services: RouteServices, reply: FastifyReply): Promise<Result>;
 }
 
 export interface Area {
@@ -81,6 +81,14 @@ export function route<E extends Endpoint>(
     input: Received<E>,
   ) => Promise<ReplyOf<E> | (ReplyOf<E> extends Record<string, never> ? void : never)>,
 ): Route {
+  return checkedRoute(endpoint, async (call, input) => (await handle(call, input)) ?? {});
+}
+
+/** The same for a handler whose result is not yet the reply. */
+export function checkedRoute<E extends Endpoint, Result>(
+  endpoint: E,
+  handle: (call: Call, input: Received<E>) => Promise<Result>,
+): Route<Result> {
   const readInput = inputReader(endpoint);
 
   async function run(request: FastifyRequest, db: Db, caller: Caller, now: Date) {
@@ -89,9 +97,7 @@ export function route<E extends Endpoint>(
     const yearId = input.yearId ?? caller.activeYearId;
     const today = wallClock(now, caller.timeZone).date;
     try {
-      return (
-        (await handle({ db, caller, reach, language: languageOf(request), now, today, yearId }, input)) ?? {}
-      );
+      return await handle({ db, caller, reach, language: languageOf(request), now, today, yearId }, input);
     } catch (error) {
       if (error instanceof Refusal)
         error.details.current &&= endpoint.reply.safeParse(error.details.current).data;
