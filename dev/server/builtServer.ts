@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 export async function startBuiltServer(settings: Record<string, string>, args = ['dist/server/main.js']) {
   const child = spawn(process.execPath, args, {
     stdio: ['ignore', 'pipe', 'inherit'],
-    env: { ...process.env, PORT: '0', ...settings },
+    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...settings },
   });
   const exited = once(child, 'exit');
   const log: string[] = [];
@@ -20,9 +20,10 @@ export async function startBuiltServer(settings: Record<string, string>, args = 
     });
   });
 
-  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+  /** Gives the exit code. */
+  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
     child.kill(signal);
-    await exited;
+    return (await exited)[0];
   }
   return { origin, log, pid: child.pid!, stop };
 }

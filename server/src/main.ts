@@ -5,22 +5,40 @@ import { createTransport } from 'nodemailer';
 import { openDatabase } from './db/database';
 import { webApp } from './http/webApp';
 import { buildServer } from './server';
-import { readSettings, stopOnSetupError } from './settings';
+import { causeOf, readSettings, SetupError, stopOnSetupError } from './settings';
+
+const SMTP_TIMEOUT = 20_000;
+/** How long requests get to finish. Most process managers kill after 30 seconds or more. */
+const STOP_TIMEOUT = 25_000;
 
 async function main() {
   const settings = readSettings(process.env);
   const database = await openDatabase(settings.DATABASE_URL);
-  const transport = createTransport(settings.SMTP_URL, { from: settings.MAIL_FROM });
+  const transport = createTransport(
+    { url: settings.SMTP_URL, connectionTimeout: SMTP_TIMEOUT, socketTimeout: SMTP_TIMEOUT },
+    { from: settings.MAIL_FROM },
+  );
   const server = await buildServer(
     { database, mailer: { send: (mail) => transport.sendMail(mail) }, clock: () => new Date() },
     { trustProxy: settings.TRUST_PROXY },
   );
   await server.register(webApp, { root: fileURLToPath(new URL('../web/', import.meta.url)) });
-  await server.listen({ port: settings.PORT, host: '0.0.0.0' });
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => server.close().then(database.close));
-  }
+  const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await server.ready();
+  await server.listen({ port: settings.PORT, host: settings.HOST }).catch((error) => {
+    throw new SetupError(`Can’t take requests (${causeOf(error)}): check PORT and HOST.`);
+  });
+
+  await stopSignal;
+  // A connection whose request ends after this point would stay open for the client's next one.
+  setInterval(() => server.server.closeIdleConnections(), 100).unref();
+  setTimeout(() => {
+    server.log.warn('Stopped with connections still open');
+    process.exit();
+  }, STOP_TIMEOUT).unref();
+  await server.close();
+  await database.close();
 }
 
 await main().catch(stopOnSetupError);

@@ -13,9 +13,12 @@ import type pg from 'pg';
 
 import type { Db } from './tables';
 
+const IN_FAILED_TRANSACTION = '25P02';
+
 /** Kysely's own driver neither names statements nor lets one connection pipeline them. */
 class LentClient extends DummyDriver implements DatabaseConnection {
   client?: pg.ClientBase;
+  private failure?: unknown;
 
   override async acquireConnection() {
     return this;
@@ -23,12 +26,18 @@ class LentClient extends DummyDriver implements DatabaseConnection {
 
   async executeQuery<Result>(query: CompiledQuery & { name?: string }): Promise<QueryResult<Result>> {
     if (!this.client) throw new Error('A query came after its request had ended');
-    const result = await this.client.query({
-      name: query.name,
-      text: query.sql,
-      values: [...query.parameters],
-    });
-    return { rows: result.rows, numAffectedRows: BigInt(result.rowCount ?? 0) };
+    try {
+      const result = await this.client.query({
+        name: query.name,
+        text: query.sql,
+        values: [...query.parameters],
+      });
+      return { rows: result.rows, numAffectedRows: BigInt(result.rowCount ?? 0) };
+    } catch (error) {
+      // Queries sent behind a failed one fail too, and any of them may be the first that the caller sees.
+      if ((error as pg.DatabaseError).code !== IN_FAILED_TRANSACTION) this.failure = error;
+      throw this.failure ?? error;
+    }
   }
 
   streamQuery(): never {

@@ -1,9 +1,11 @@
 import { readdir, readFile } from 'node:fs/promises';
 
+import { runMigrations } from 'graphile-worker';
 import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
 import type pg from 'pg';
 
 import { migrationsFolder } from '../migrationsFolder';
+import { causeOf, SetupError } from '../settings';
 
 /** A superuser skips row-level security, so its connections switch to this role. */
 export const PLAIN_ROLE = 'talaan_app';
@@ -45,19 +47,30 @@ async function readMigrations(folder: URL): Promise<Record<string, Migration>> {
   return Object.fromEntries(files.map((file) => [file, migrationOf(file)]));
 }
 
-/** Runs the missing migrations in one transaction. Processes that start together take turns. */
+/** Runs the missing migrations in one transaction. */
 export async function migrate(pool: pg.Pool, folder = migrationsFolder): Promise<void> {
-  const { error } = await new Migrator({
+  const { error, results } = await new Migrator({
     db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
     provider: { getMigrations: () => readMigrations(folder) },
   }).migrateToLatest();
-  if (error) throw error;
+  if (!error) return;
+  const failed = results?.find(({ status }) => status === 'Error');
+  if (failed) {
+    throw new SetupError(
+      `Migration ${failed.migrationName} failed (${causeOf(error)}), so the database is as it was.`,
+    );
+  }
+  if (causeOf(error).startsWith('corrupted migrations')) {
+    throw new SetupError(
+      'Another version of Talaan has migrated this database: run that version, or restore a backup.',
+    );
+  }
+  throw error;
 }
 
-export async function preparePlainRole(pool: pg.Pool): Promise<void> {
+async function preparePlainRole(pool: pg.Pool): Promise<void> {
   await pool.query(`do $$
     begin
-      perform pg_advisory_xact_lock(hashtext('${PLAIN_ROLE}'));
       begin
         create role ${PLAIN_ROLE};
       exception when duplicate_object or unique_violation then
@@ -67,4 +80,23 @@ export async function preparePlainRole(pool: pg.Pool): Promise<void> {
       execute format('grant usage on schema %1$I to ${PLAIN_ROLE};
         grant select, insert, update, delete on all tables in schema %1$I to ${PLAIN_ROLE}', current_schema);
     end $$`);
+}
+
+/** Brings the tables, the job queue and the plain role up to date. Processes that start together take turns. */
+export async function prepareDatabase(pool: pg.Pool, needsPlainRole: boolean): Promise<void> {
+  const turn = await pool.connect();
+  try {
+    await turn.query(`select pg_advisory_lock(hashtext('talaan setup'))`);
+    await migrate(pool);
+    await runMigrations({ pgPool: pool });
+    if (needsPlainRole) await preparePlainRole(pool);
+  } catch (error) {
+    if (error instanceof SetupError) throw error;
+    throw new SetupError(
+      `Can’t set up the database (${causeOf(error)}): check that DATABASE_URL names its owner.`,
+    );
+  } finally {
+    // Closing the connection gives up its lock.
+    turn.release(true);
+  }
 }

@@ -3,11 +3,14 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { NoResultError } from 'kysely';
 import pg from 'pg';
 
+import { DatabaseUnavailable } from '../db/database';
 import { FOREIGN_KEY_VIOLATION } from '../db/records';
 import { InvalidInput, Refusal } from './refusal';
 import { languageOf, type Area } from './route';
 
 const UNIQUE_VIOLATION = '23505';
+/** PostgreSQL is out of disk or memory, has become a standby, or had the statement cancelled. */
+const UNABLE = /^(53|57|58|25006)/;
 
 /** An error's kind and place. Its message stays out of the log, since it can quote a record. */
 export function loggable(error: unknown) {
@@ -29,6 +32,12 @@ export function errorHandler(unique: Area['unique'] = {}) {
       const [field, code = 'duplicate'] = unique[error.constraint ?? ''] ?? [];
       return new Refusal(409, code, field ? { fields: { [field]: code } } : {});
     }
+    if (
+      error instanceof DatabaseUnavailable ||
+      (error instanceof pg.DatabaseError && UNABLE.test(error.code ?? ''))
+    ) {
+      return new Refusal(503, 'unavailable');
+    }
     if (error.statusCode === 413) return new Refusal(413, 'tooLarge');
     if (error.statusCode && error.statusCode < 500) return new Refusal(error.statusCode, 'badRequest');
     return new Refusal(500, 'serverFault');
@@ -38,7 +47,12 @@ export function errorHandler(unique: Area['unique'] = {}) {
     const { status, code, details } = refusalFor(error);
     if (status >= 500) {
       request.log.error(
-        { method: request.method, route: request.routeOptions.url, ...loggable(error) },
+        {
+          method: request.method,
+          route: request.routeOptions.url,
+          status,
+          ...loggable(error instanceof DatabaseUnavailable ? error.cause : error),
+        },
         'Request failed',
       );
     }
