@@ -12,7 +12,7 @@ import { signIn } from './actions';
 
 export const phone = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
 
-async function startMailServer() {
+export async function startMailServer() {
   const mails = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
