@@ -3,8 +3,13 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 /** Runs the built server, or another script that logs its address, as a process of its own on a free port. */
-export async function startBuiltServer(settings: Record<string, string>, args = ['dist/server/main.js']) {
+export async function startBuiltServer(
+  settings: Record<string, string>,
+  args = ['dist/server/main.js'],
+  cwd?: string,
+) {
   const child = spawn(process.execPath, args, {
+    cwd,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...settings },
   });

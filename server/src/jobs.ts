@@ -60,6 +60,7 @@ export async function startJobs(services: Services, log: FastifyBaseLogger): Pro
   async function keepRunning() {
     while (!stopping) {
       await runner.promise;
+      if (!stopping) log.error('Job queue stopped, and will start again');
       await pause(1000, undefined, { ref: false });
       if (!stopping) runner = await run(runnerOptions(services, log)).catch(() => runner);
     }
