@@ -86,7 +86,13 @@ export type RollRow = z.infer<typeof rollRow>;
 
 const sectionOnDay = placement.extend({ sectionId: id, noClassReason: z.string().nullable() });
 
-const rollCall = sectionOnDay.extend({ date: z.string(), startTime: z.string(), rows: z.array(rollRow) });
+const rollCall = sectionOnDay.extend({
+  date: z.string(),
+  ahead: z.boolean().describe('Whether the day is yet to come'),
+  mayMark: z.boolean(),
+  startTime: z.string(),
+  rows: z.array(rollRow),
+});
 export type RollCall = z.infer<typeof rollCall>;
 
 const rollProgress = sectionOnDay.extend({
@@ -102,7 +108,7 @@ export type RollProgress = z.infer<typeof rollProgress>;
 const followUp = namedStudent.extend({ ...placement.shape, adviserId: id.nullable() });
 const dayFilter = z.object({ date: date.optional().describe('Today by default') });
 
-export const LONGEST_SCAN_DELAY_SECONDS = 7 * 24 * 3600;
+const LONGEST_SCAN_DELAY_SECONDS = 7 * 24 * 3600;
 
 const savedScan = personName.extend({ time: z.string(), direction: z.enum(['in', 'out']) });
 export type SavedScan = z.infer<typeof savedScan>;

@@ -62,3 +62,5 @@ export function rollStateOf({ noClassReason, expected, marked, excused }: RollPr
   // Excuses can be entered ahead, so they don't show that anyone has begun.
   return marked === excused ? 'notTaken' : 'begun';
 }
+
+export const isWaiting = (progress: RollProgress) => ['notTaken', 'begun'].includes(rollStateOf(progress));

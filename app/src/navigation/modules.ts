@@ -13,8 +13,8 @@ export interface Module {
   tone: Tone;
   needs: Permission;
   route: RouteTaking<undefined>;
-  /** Its page about one student. */
-  studentPage?: { title: ParseKeys; route: RouteTaking<{ studentId: string }> };
+  /** Its page about one student. The search on Staff Home never opens a `secondary` one. */
+  studentPage?: { title: ParseKeys; route: RouteTaking<{ studentId: string }>; secondary?: true };
 }
 
 export const ModulesContext = createContext<Module[]>([]);

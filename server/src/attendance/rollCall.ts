@@ -1,3 +1,4 @@
+import { reachOf } from '@talaan/core/accounts/permissions';
 import type { MarkChange, RollCall } from '@talaan/core/attendance/api';
 import type { ProblemCode } from '@talaan/core/problems';
 import { sql } from 'kysely';
@@ -19,12 +20,14 @@ const findRows = prepared<{ sectionId: string; date: string }>()((db, arg) =>
 );
 
 export async function readRollCall(call: Call, sectionId: string, date: string): Promise<RollCall> {
+  const writeReach = reachOf(call.caller.roles, 'attendance.write') ?? 'own';
   const [section, [year], rows] = await Promise.all([
     sectionsOn(call.db, date)
       .select((eb) => [
         'yearId',
         startTimeOfSection,
         coversSection(call, eb.ref('sections.id')).as('covered'),
+        coversSection({ ...call, reach: writeReach }, eb.ref('sections.id')).as('mayMark'),
       ])
       .where('sections.id', '=', sectionId)
       .executeTakeFirst(),
@@ -35,7 +38,7 @@ export async function readRollCall(call: Call, sectionId: string, date: string):
   if (!section.covered) throw new Refusal(403, 'forbidden');
   if (year?.id !== section.yearId || !isMarkable(date, year, call.today))
     throw Refusal.at('date', 'dayOutsideYear');
-  return { ...section, date, rows };
+  return { ...section, date, ahead: date > call.today, rows };
 }
 
 export async function saveRollCall(call: Call, sectionId: string, date: string, changes: MarkChange[]) {

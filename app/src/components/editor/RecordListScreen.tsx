@@ -7,8 +7,8 @@ import { Row } from '../Row';
 interface Props<Item> extends Omit<ScreenProps<Item[]>, 'children' | 'top'> {
   addLabel: string;
   rowOf: (record: Item) => ListRowProps;
-  /** Opens a record's form, or with no id an empty one. */
-  onEdit: (id?: string) => void;
+  /** Opens a record's form, or with no id an empty one. Left out where the user may only read. */
+  onEdit?: (id?: string) => void;
 }
 
 /** A list of the school's own records, which belong to no student. */
@@ -18,7 +18,7 @@ export function RecordListScreen<Item extends { id: string }>({
   onEdit,
   ...screen
 }: Props<Item>) {
-  const add = (
+  const add = onEdit && (
     <Row align="end">
       <Button icon="plus" label={addLabel} onPress={() => onEdit()} />
     </Row>
@@ -28,7 +28,7 @@ export function RecordListScreen<Item extends { id: string }>({
       {(records) => (
         <ListCard>
           {records.map((record) => (
-            <ListRow key={record.id} onPress={() => onEdit(record.id)} {...rowOf(record)} />
+            <ListRow key={record.id} onPress={onEdit && (() => onEdit(record.id))} {...rowOf(record)} />
           ))}
         </ListCard>
       )}

@@ -4,6 +4,7 @@ import { formatShort } from '@talaan/core/common/numbers';
 import type { Enrollment, Student } from '@talaan/core/students/api';
 import { t, type ParseKeys } from 'i18next';
 
+import { attendanceAuditFields } from '../attendance/auditFields';
 import { roleNames } from './roleNames';
 
 /** A field's label, and how to put its value into words where it isn't text, a date, an id or a yes or no. */
@@ -13,6 +14,7 @@ type AuditField = ParseKeys | [label: ParseKeys, describe: (value: never) => str
 export type AuditFields = Record<string, Record<string, AuditField>>;
 
 export const auditFields: AuditFields = {
+  ...attendanceAuditFields,
   schools: {
     name: 'common.name',
     code: 'accounts.schoolCode',

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/frame/Screen';
+import { useOwnPlacement, useYear } from '../../hooks/useYear';
+import { AttendanceYear } from './calendar/AttendanceYear';
+import { useAttendanceYear } from './calendar/useAttendanceYear';
 
 export function AttendanceScreen() {
   const { t } = useTranslation();
+  const { yearId } = useYear();
   return (
-    <Screen title={t('attendance.title')} yearPicker>
-      <EmptyState icon="calendar-check" title={t('attendance.empty')} />
+    <Screen title={t('attendance.title')} subtitle={useOwnPlacement()} {...useAttendanceYear()}>
+      {(packed) => <AttendanceYear key={yearId} packed={packed} />}
     </Screen>
   );
 }

@@ -39,7 +39,7 @@ export function DashboardScreen() {
         <>
           <TileGrid>
             <GradesTile glance={dashboard.grades} />
-            <AttendanceTile />
+            <AttendanceTile glance={dashboard.attendance} />
             <FeesTile />
             <LibraryTile />
           </TileGrid>

@@ -28,7 +28,10 @@ export function StaffHomeScreen() {
   const open = (route: string, params?: object) => navigation.dispatch(CommonActions.navigate(route, params));
 
   // The office starts from a student's profile, and every other desk from its own records.
-  const studentPage = modules.flatMap((module) => module.studentPage ?? []).at(isOffice ? 0 : -1);
+  const studentPage = modules
+    .flatMap((module) => module.studentPage ?? [])
+    .filter(({ secondary }) => !secondary)
+    .at(isOffice ? 0 : -1);
   const search = useStudentSearch({
     listsAll: false,
     onOpen: (studentId) => studentPage && open(studentPage.route, { studentId }),

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { FindStudentScreen } from '../../components/editor/FindStudentScreen';
+
+export function AttendanceSearchScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <FindStudentScreen
+      title={t('attendance.title')}
+      subtitle={t('grades.findStudent')}
+      onOpen={(studentId) => navigation.navigate('StudentAttendance', { studentId })}
+    />
+  );
+}
