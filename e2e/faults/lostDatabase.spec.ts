@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+import { authApi } from '@talaan/core/accounts/api';
+import { gradesApi } from '@talaan/core/grades/api';
+import { subjectsApi } from '@talaan/core/school/api';
+
+import { emptySchool } from '../../server/test/support/school';
+import { cableTo } from './support/cable';
+import { expect, test } from './support/test';
+
+const unavailable = {
+  status: 503,
+  body: { code: 'unavailable', message: 'Talaan is unavailable right now. Try again in a moment.' },
+};
+
+test('without its database the server answers 503, and it recovers with no restart', async ({
+  site,
+  mail,
+}) => {
+  const cable = await cableTo(site.url);
+  const server = await site.start({ DATABASE_URL: cable.url, SMTP_URL: mail.url });
+  const health = async () => (await fetch(`${server.origin}/healthz`)).status;
+  const { admin, addStudent } = await site.addSchool(server, emptySchool);
+  const student = await addStudent('Niña', 'Dela Cruz', { email: 'nina@example.com' });
+
+  // Each save has written its row and waits to write its audit entry.
+  const science = { id: randomUUID(), code: 'SCI', name: 'Science' };
+  const block = await site.block('audit_log');
+  const endConnection = () =>
+    site.query(`select pg_terminate_backend(pid, 60000) from (${block.waiters}) as waiters`);
+  for (const interrupt of [endConnection, cable.cut]) {
+    const saving = admin.send(subjectsApi.create, science);
+    await block.reached();
+    await interrupt();
+    expect(await saving).toMatchObject(unavailable);
+  }
+  await block.release();
+
+  expect(await student.send(gradesApi.report)).toMatchObject(unavailable);
+  expect(await admin.send(subjectsApi.create, science)).toMatchObject(unavailable);
+  expect(await server.anonymous.send(authApi.signIn, student.credentials)).toMatchObject(unavailable);
+  expect(await server.anonymous.send(authApi.requestReset, student.credentials)).toMatchObject(unavailable);
+  expect(await health()).toBe(503);
+  expect((await fetch(server.origin)).status).toBe(200);
+
+  cable.mend();
+  await expect.poll(health).toBe(200);
+  expect(await admin.call(subjectsApi.list)).toEqual([]);
+  await admin.call(subjectsApi.create, science);
+  expect(await admin.call(subjectsApi.list)).toMatchObject([science]);
+  await server.anonymous.call(authApi.requestReset, student.credentials);
+  await expect.poll(() => mail.mails).toHaveLength(1);
+  expect(server.log.join()).not.toMatch(/Science|nina@|"status":500/);
+});
