@@ -4,6 +4,7 @@ import { authApi } from '@talaan/core/accounts/api';
 import { gradesApi } from '@talaan/core/grades/api';
 import { subjectsApi } from '@talaan/core/school/api';
 
+import { blockWrites } from '../../server/test/support/blockWrites';
 import { emptySchool } from '../../server/test/support/school';
 import { cableTo } from './support/cable';
 import { expect, test } from './support/test';
@@ -25,12 +26,12 @@ test('without its database the server answers 503, and it recovers with no resta
 
   // Each save has written its row and waits to write its audit entry.
   const science = { id: randomUUID(), code: 'SCI', name: 'Science' };
-  const block = await site.block('audit_log');
-  const endConnection = () =>
-    site.query(`select pg_terminate_backend(pid, 60000) from (${block.waiters}) as waiters`);
+  const block = await blockWrites(site.url, 'audit_log');
+  const endConnection = async () =>
+    site.query('select pg_terminate_backend($1, 60000)', [(await block.waiting())[0].pid]);
   for (const interrupt of [endConnection, cable.cut]) {
     const saving = admin.send(subjectsApi.create, science);
-    await block.reached();
+    await expect.poll(block.waiting).toHaveLength(1);
     await interrupt();
     expect(await saving).toMatchObject(unavailable);
   }

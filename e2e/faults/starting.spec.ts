@@ -7,6 +7,7 @@ import { promisify } from 'node:util';
 import { authApi } from '@talaan/core/accounts/api';
 import { subjectsApi } from '@talaan/core/school/api';
 
+import { blockWrites } from '../../server/test/support/blockWrites';
 import { emptySchool } from '../../server/test/support/school';
 import { cableTo } from './support/cable';
 import { expect, test } from './support/test';
@@ -70,9 +71,9 @@ test('a failed upgrade changes nothing, and an old version refuses an upgraded d
 test('SIGTERM takes no more connections, lets a save finish, and then ends by itself', async ({ site }) => {
   const server = await site.start();
   const { admin } = await site.addSchool(server, emptySchool);
-  const block = await site.block('subjects');
+  const block = await blockWrites(site.url, 'subjects');
   const saving = admin.call(subjectsApi.create, { code: 'SCI', name: 'Science' });
-  await block.reached();
+  await expect.poll(block.waiting).toHaveLength(1);
 
   const exitCode = server.stop('SIGTERM');
   await expect

@@ -10,7 +10,7 @@ import { accountSubject, wrongPasswords } from './throttles';
 
 interface PasswordChange {
   userId: string;
-  password: string;
+  passwordHash: string;
   action: AuditAction;
   actorId: string | null;
   /** Set when the school chose the password. */
@@ -22,7 +22,7 @@ interface PasswordChange {
 export async function setPassword(db: Db, change: PasswordChange) {
   const { userId, action, actorId, keptTokenHash = '' } = change;
   const credentials = {
-    passwordHash: await hashPassword(change.password),
+    passwordHash: change.passwordHash,
     issuedAt: change.issuedAt?.toISOString() ?? null,
     firstUsedAt: null,
   };
@@ -62,7 +62,7 @@ export async function issuePassword(db: Db, userId: string, by: Actor, now: Date
   const action = hadOne ? 'passwordReset' : 'passwordIssue';
   const { name, login } = await setPassword(db, {
     userId,
-    password,
+    passwordHash: await hashPassword(password),
     action,
     actorId: by?.id ?? null,
     issuedAt: now,

@@ -10,7 +10,7 @@ import { publicRoute } from '../http/route';
 import type { Services } from '../services';
 import { setPassword } from './passwords';
 import { findAccount, findSchool, loginKeyOf } from './queries';
-import { digest, newResetCode } from './secrets';
+import { digest, hashPassword, newResetCode } from './secrets';
 import { accountSubject, dailyResetCodes, hourlyResetCodes, wrongResetCodes } from './throttles';
 
 const letter: Phrase = [
@@ -86,11 +86,12 @@ export const resetRoutes = [
     if (!holder) throw Refusal.at('code', 'wrongResetCode');
 
     const { schoolId, userId } = holder;
+    const passwordHash = await hashPassword(password);
     await database.write(schoolId, userId, async (db) => {
       const account = await findResettable(db, userId);
       const spent = await db.deleteFrom('resetCodes').where('codeHash', '=', codeHash).executeTakeFirst();
       if (!account || !spent.numDeletedRows) throw Refusal.at('code', 'wrongResetCode');
-      await setPassword(db, { userId, password, action: 'passwordReset', actorId: userId });
+      await setPassword(db, { userId, passwordHash, action: 'passwordReset', actorId: userId });
     });
     return {};
   }),

@@ -72,6 +72,8 @@ export async function setLocked(
   { classId, quarter, studentId }: { classId: string; quarter: number; studentId?: string },
 ): Promise<Sheet> {
   const sheet = await holdSheet(call, classId);
+  if (locked && !sheet.quarters.includes(quarter))
+    throw new Refusal(409, 'quarterNotRun', { current: sheet });
   const rows = sheet.rows.filter((row) => !studentId || row.studentId === studentId);
   const changed = await call.db
     .updateTable('grades')

@@ -51,7 +51,9 @@ export const classRoutes = [
   route(classesApi.ofSection, ({ db }, { sectionId }) => readSectionClasses(db, sectionId)),
 
   route(classesApi.setForSection, async ({ db }, { sectionId, revision, classes: wanted }) => {
-    await lockRecord(db, 'sections', sectionId);
+    const { yearId } = await lockRecord(db, 'sections', sectionId);
+    // A new class takes its quarters from the year.
+    await db.selectFrom('schoolYears').select('id').where('id', '=', yearId).forShare().execute();
     // Saving or locking scores holds the class too, so none slips in after the checks below.
     await db.selectFrom('classes').select('id').where('sectionId', '=', sectionId).forNoKeyUpdate().execute();
     const [current, subjects, checkTeacher] = await Promise.all([

@@ -59,6 +59,7 @@ export const yearRoutes = [
       return { ...fields, active: current?.active ?? others.length === 0 };
     },
     async beforeDelete({ db }, year) {
+      await takeTurn(db, 'year dates');
       if (year.active && (await listYears(db)).length > 1) throw new Refusal(409, 'activeYearKept');
     },
   }),

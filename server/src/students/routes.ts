@@ -5,6 +5,7 @@ import { guardiansApi, studentsApi, type StudentFields } from '@talaan/core/stud
 import { issuePassword } from '../accounts/passwords';
 import { findAccount } from '../accounts/queries';
 import { deleteRecord, findRepeat, lockRecord } from '../db/records';
+import type { Db } from '../db/tables';
 import { studentInReach } from '../http/reach';
 import { recordRoutes } from '../http/recordRoutes';
 import { Refusal } from '../http/refusal';
@@ -18,6 +19,14 @@ async function saveStudent({ db, caller, today }: Call, id: string, fields: Stud
   if (fields.birthDate && fields.birthDate > today) throw Refusal.at('birthDate', 'bornInFuture');
   const [student] = await saveStudents(db, [{ ...fields, id }], caller);
   return student!;
+}
+
+function isEnrolledIn(db: Db, studentId: string, sectionId: string) {
+  return db
+    .selectFrom('enrollments')
+    .select('id')
+    .where((eb) => eb.and({ studentId, sectionId }))
+    .executeTakeFirst();
 }
 
 export const studentsArea: Area = {
@@ -37,6 +46,9 @@ export const studentsArea: Area = {
     route(studentsApi.create, async (call, { sectionId, enteredOn, issueAccount, ...fields }) => {
       const { db, caller, now } = call;
       const repeat = await findRepeat(db, 'students', fields);
+      if (repeat && sectionId && !(await isEnrolledIn(db, repeat.id, sectionId))) {
+        throw new Refusal(409, 'alreadySaved', { current: repeat });
+      }
       if (repeat) return { ...repeat, issued: null };
 
       const student = await saveStudent(call, fields.id ?? randomUUID(), fields);
@@ -58,10 +70,12 @@ export const studentsArea: Area = {
     ...recordRoutes(guardiansApi, 'guardians', {
       async prepare({ db }, fields, current) {
         if (fields.isPrimary && !current?.isPrimary) {
+          await lockRecord(db, 'students', fields.studentId);
           await db
             .updateTable('guardians')
             .set({ isPrimary: false })
             .where('studentId', '=', fields.studentId)
+            .where('isPrimary', '=', true)
             .execute();
         }
         return fields;

@@ -29,11 +29,6 @@ export async function saveStudents(db: Db, students: (StudentFields & { id: stri
     .$narrowType<{ studentId: string }>()
     .execute();
   const readdressed = issuedAccounts.filter(({ studentId, email }) => email !== emails.get(studentId));
-  await afterEmailChange(
-    db,
-    readdressed.map(({ id }) => id),
-    by,
-  );
 
   const accounts = saved.map((student) => ({
     studentId: student.id,
@@ -50,5 +45,11 @@ export async function saveStudents(db: Db, students: (StudentFields & { id: stri
         .doUpdateSet(fromNewRow(['login', 'loginKey', 'name', 'email'])),
     )
     .execute();
+  // Only now are the accounts held, so that no code for an old address is made after this.
+  await afterEmailChange(
+    db,
+    readdressed.map(({ id }) => id),
+    by,
+  );
   return saved;
 }

@@ -21,6 +21,13 @@ export async function joinSectionClasses(
     on conflict do nothing`.execute(db);
 }
 
+/** Waits for scores that are being saved in the student's classes, and keeps new ones out. */
+async function holdClassesOf(db: Db, enrollmentId: string): Promise<void> {
+  await sql`
+    select from classes where id in (select class_id from enrollment_classes where enrollment_id = ${enrollmentId})
+    for share`.execute(db);
+}
+
 /** A student stays in an old class only where the new section has none that would count their scores in it. */
 export async function leaveSectionClasses(
   db: Db,
@@ -28,6 +35,7 @@ export async function leaveSectionClasses(
   from: string,
   to: string,
 ): Promise<void> {
+  await holdClassesOf(db, enrollmentId);
   await sql`
     delete from enrollment_classes taken
     where enrollment_id = ${enrollmentId}
@@ -64,6 +72,7 @@ export const studentClassRoutes = [
 
   route(enrollmentsApi.setClasses, async ({ db }, { id: enrollmentId, revision, classIds }) => {
     const { studentId, yearId } = await lockRecord(db, 'enrollments', enrollmentId);
+    await holdClassesOf(db, enrollmentId);
     const current = await readChoice(db, enrollmentId);
     if (revision !== current.revision) throw new Refusal(409, 'changedByOther', { current });
 
