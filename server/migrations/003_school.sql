@@ -8,6 +8,8 @@ create table school_years (
   quarter_count smallint not null check (quarter_count in (3, 4)),
   final_decimals smallint not null check (final_decimals in (0, 2)),
   active boolean not null,
+  -- Whether the year before has been carried into this one.
+  rolled_over boolean not null default false,
   primary key (school_id, id),
   constraint school_years_label_key unique (school_id, label)
 );

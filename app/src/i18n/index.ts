@@ -17,6 +17,7 @@ import { guidance } from './locales/guidance';
 import { health } from './locales/health';
 import { home } from './locales/home';
 import { library } from './locales/library';
+import { nextYear } from './locales/nextYear';
 import { school } from './locales/school';
 import { students } from './locales/students';
 
@@ -32,6 +33,7 @@ export const phrases = {
   health,
   home,
   library,
+  nextYear,
   school,
   students,
 };

@@ -9,7 +9,7 @@ import type { Db } from '../db/tables';
 
 const defaultScheme = gradingScheme.parse({});
 
-const findLockedScores = prepared<{ studentId: string; yearId: string | null }>()((db, arg) =>
+const lockedScores = (db: Db) =>
   db
     .selectFrom('enrollments')
     .innerJoin('schoolYears', 'schoolYears.id', 'enrollments.yearId')
@@ -27,9 +27,16 @@ const findLockedScores = prepared<{ studentId: string; yearId: string | null }>(
           .where(sql<boolean>`locked`),
       ).as('locked'),
     )
+    .orderBy('subjects.name');
+
+const findOfStudent = prepared<{ studentId: string; yearId: string | null }>()((db, arg) =>
+  lockedScores(db)
     .where('enrollments.studentId', '=', arg('studentId'))
-    .where('enrollments.yearId', '=', arg('yearId'))
-    .orderBy('subjects.name'),
+    .where('enrollments.yearId', '=', arg('yearId')),
+);
+
+const findOfSection = prepared<{ sectionId: string }>()((db, arg) =>
+  lockedScores(db).select('enrollments.studentId').where('enrollments.sectionId', '=', arg('sectionId')),
 );
 
 /** Everything that a student is told of their grades comes from here, and it reads no draft. */
@@ -38,6 +45,18 @@ export async function readGradeReport(
   studentId: string,
   yearId: string | null,
 ): Promise<GradeReport> {
-  const subjects = await findLockedScores(db, { studentId, yearId });
+  const subjects = await findOfStudent(db, { studentId, yearId });
   return gradeReportOf(subjects, subjects[0] ?? defaultScheme);
+}
+
+/** The same for a whole section, by student. One who takes no class has none. */
+export async function readSectionReports(db: Db, sectionId: string): Promise<Map<string, GradeReport>> {
+  const rows = await findOfSection(db, { sectionId });
+  const reports = new Map<string, GradeReport>();
+  for (const row of rows) {
+    if (reports.has(row.studentId)) continue;
+    const subjects = rows.filter(({ studentId }) => studentId === row.studentId);
+    reports.set(row.studentId, gradeReportOf(subjects, row));
+  }
+  return reports;
 }

@@ -5,6 +5,7 @@ import { lockRecord, updateRecord } from '../db/records';
 import { recordRoutes } from '../http/recordRoutes';
 import { route, type Area } from '../http/route';
 import { classRoutes } from './classes';
+import { studentCount } from './sections';
 import { listTeachers, teacherCheck } from './teachers';
 import { yearRoutes } from './years';
 
@@ -28,9 +29,7 @@ export const schoolArea: Area = {
         .selectAll('sections')
         .select([
           'users.name as adviserName',
-          sql<number>`(select count(*) from enrollments where section_id = sections.id and left_on is null)`.as(
-            'studentCount',
-          ),
+          studentCount,
           sql<number>`(select count(*) from classes where section_id = sections.id)`.as('classCount'),
         ])
         .where('yearId', '=', yearId)

@@ -13,7 +13,7 @@ export interface SchoolTables {
     timeZone: Generated<string>;
     startTime: Generated<string>;
   };
-  schoolYears: RecordTable<SchoolYear>;
+  schoolYears: RecordTable<SchoolYear & { rolledOver: Generated<boolean> }>;
   yearSpans: { yearId: string; firstDay: string; lastDay: string };
   subjects: RecordTable<Subject>;
   sections: RecordTable<Section>;

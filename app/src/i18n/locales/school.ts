@@ -29,6 +29,11 @@ export const school = {
   setActive: ['Set active', 'Gawing aktibo'],
   activateQuestion: ['Make {{label}} the active year?', 'Gawing aktibong taon ang {{label}}?'],
   activateWarning: ['Everyone’s screens will open on it.', 'Dito na magbubukas ang mga screen ng lahat.'],
+  nextYear: ['Next school year', 'Susunod na taon'],
+  nextYearCaption: [
+    'Copy sections and move students up',
+    'Kopyahin ang mga seksyon at iakyat ang mga mag-aaral',
+  ],
 
   subject: ['Subject', 'Asignatura'],
   subjects: ['Subjects', 'Mga asignatura'],

@@ -10,6 +10,7 @@ const tiles = [
   { name: 'years', route: 'YearList', icon: 'calendar-alt', tone: 'accent', needs: 'school.write' },
   { name: 'sections', route: 'SectionList', icon: 'users', tone: 'success', needs: 'school.write' },
   { name: 'subjects', route: 'SubjectList', icon: 'book', tone: 'info', needs: 'school.write' },
+  { name: 'nextYear', route: 'NextYear', icon: 'level-up-alt', tone: 'warning', needs: 'school.write' },
   { name: 'settings', route: 'SchoolSettings', icon: 'sliders-h', tone: 'neutral', needs: 'settings.write' },
 ] as const;
 

@@ -1,31 +1,19 @@
-import { gradingScheme, yearsApi, type SchoolYear } from '@talaan/core/school/api';
+import { yearAfter } from '@talaan/core/nextYear/rules';
+import { gradingScheme, yearsApi } from '@talaan/core/school/api';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { RecordScreen } from '../../components/editor/RecordScreen';
 import { FieldPair } from '../../components/form/Field';
 import { ChoiceField, DateField } from '../../components/form/pickedFields';
 import { TextField } from '../../components/form/typedFields';
 import { useRead } from '../../hooks/useRead';
-import { useWrite } from '../../hooks/useWrite';
-import { ask } from '../../stores/dialog';
-import { showToast } from '../../stores/toast';
+import { SetActiveButton } from './SetActiveButton';
 
 export function YearFormScreen({ id }: { id?: string }) {
   const { t } = useTranslation();
-  const write = useWrite();
   const years = useRead(yearsApi.list, {});
+  const latest = years.data?.[0];
   const inactiveYear = years.data?.find((year) => year.id === id && !year.active);
-
-  async function activate(year: SchoolYear) {
-    const question = {
-      title: t('school.activateQuestion', { label: year.label }),
-      message: t('school.activateWarning'),
-    };
-    if (!(await ask({ ...question, confirmLabel: t('school.setActive') }))) return;
-    await write(yearsApi.activate, { id: year.id });
-    showToast(t('common.saved'));
-  }
 
   return (
     <RecordScreen
@@ -33,17 +21,8 @@ export function YearFormScreen({ id }: { id?: string }) {
       title={t('common.schoolYear')}
       id={id}
       records={years}
-      blank={gradingScheme.parse({})}
-      below={
-        inactiveYear && (
-          <Button
-            kind="soft"
-            icon="check"
-            label={t('school.setActive')}
-            onPress={() => activate(inactiveYear)}
-          />
-        )
-      }
+      blank={latest ? yearAfter(latest) : gradingScheme.parse({})}
+      below={inactiveYear && <SetActiveButton year={inactiveYear} />}
     >
       <TextField name="label" label={t('common.name')} hint={t('school.yearNameHint')} />
       <FieldPair>

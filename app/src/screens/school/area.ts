@@ -1,4 +1,5 @@
 import type { AppArea } from '../../navigation/area';
+import { NextYearScreen } from '../nextYear/NextYearScreen';
 import { SchoolHubScreen } from './SchoolHubScreen';
 import { SchoolSettingsScreen } from './SchoolSettingsScreen';
 import { SectionClassesScreen } from './SectionClassesScreen';
@@ -14,6 +15,7 @@ export type SchoolRoutes = {
   SchoolSettings: undefined;
   YearList: undefined;
   YearForm: { id?: string };
+  NextYear: undefined;
   SubjectList: undefined;
   SubjectForm: { id?: string };
   SectionList: undefined;
@@ -27,6 +29,7 @@ export const schoolArea: AppArea<SchoolRoutes> = {
     SchoolSettings: { component: SchoolSettingsScreen, path: 'school/settings', needs: 'settings.write' },
     YearList: { component: YearListScreen, path: 'school/years', needs: 'school.write' },
     YearForm: { component: YearFormScreen, path: 'school/year/:id?', needs: 'school.write' },
+    NextYear: { component: NextYearScreen, path: 'school/next-year', needs: 'school.write' },
     SubjectList: { component: SubjectListScreen, path: 'school/subjects', needs: 'school.write' },
     SubjectForm: { component: SubjectFormScreen, path: 'school/subject/:id?', needs: 'school.write' },
     SectionList: { component: SectionListScreen, path: 'school/sections', needs: 'school.write' },
