@@ -22,7 +22,7 @@ function noClassDaysOf({ startsOn }: { startsOn: string }) {
   ].map((day) => ({ lastDate: null, gradeLevels: [], ...day }));
 }
 
-export const seedAttendance: RecordSeeder = async (db, { today, years, sections, students }) => {
+export const seedAttendance: RecordSeeder = async (db, { today, years, sections, students, featured }) => {
   await insertMany(db, 'noClassDays', years.flatMap(noClassDaysOf)).execute();
   const firstCohort = sections.filter(({ cohort }) => cohort === 0).map(({ id }) => id);
   // Today these have gate scans but no roll call, which leaves the teacher something to do.
@@ -46,6 +46,8 @@ export const seedAttendance: RecordSeeder = async (db, { today, years, sections,
     lateral (select hashtext(student_no || date) & 1048575 as dice offset 0) as rolled,
     lateral (select case
       when student_id = ${students.at(-1)!.id} and date > ${shiftDate(today, -24)} then 'absent'
+      when student_id = ${featured.id} and extract(day from date) = 10 then 'absent'
+      when student_id = ${featured.id} and extract(day from date) in (4, 20) then 'late'
       when dice % 101 < 3 then 'absent' when dice % 101 < 5 then 'excused' when dice % 101 < 12 then 'late'
       else 'present' end as status offset 0) as marked,
     lateral (select case status when 'late' then 1 + dice % 35 when 'present' then -(dice % 40) end as minutes) as lateness,

@@ -33,3 +33,13 @@ create table no_class_days (
 );
 create index on no_class_days (school_id, date);
 call audit('no_class_days');
+
+-- Few no-class days name grade levels. As a function, this costs a query nothing until it meets one.
+create function was_in_levels(student uuid, year uuid, first date, last date, levels text[]) returns boolean
+language plpgsql stable as $$
+begin
+  return exists (
+    select from section_stays
+    where student_id = student and year_id = year and greatest(first_day, first) <= least(last_day, last)
+      and (select grade_level::text from sections where id = section_id) = any (levels));
+end $$;

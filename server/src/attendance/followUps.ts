@@ -9,13 +9,14 @@ import { findYearOf } from './overview';
 
 /** The absences since the last school day on which the student of `stay` was anything else. */
 function runOfAbsences(yearStart: string, today: string) {
+  // Without the offset this becomes a join, which looks up every student's level for every no-class day.
   const schoolDays = sql`attendance_days day
     where day.student_id = stay.student_id and day.date between ${yearStart} and ${today} and not exists (
       select from no_class_days
-      where ${fallsWithin(sql`day.date`)} and ${appliesToStudent(sql`stay.student_id`, sql`stay.year_id`)})`;
+      where ${fallsWithin(sql`day.date`)} and ${appliesToStudent(sql`stay.student_id`, sql`stay.year_id`)} offset 0)`;
   return sql<{ days: number; since: string }>`(
-    select count(*) as days, min(day.date) as since from ${schoolDays} and day.status = 'absent' and day.date > coalesce(
-      (select day.date from ${schoolDays} and day.status <> 'absent' order by day.date desc limit 1), '-infinity'))`;
+    select count(*) as days, min(day.date) as since from ${schoolDays} and day.status = 'absent' and day.date > (select coalesce(
+      (select day.date from ${schoolDays} and day.status <> 'absent' order by day.date desc limit 1), '-infinity')))`;
 }
 
 export async function readFollowUps(call: Call) {

@@ -13,19 +13,12 @@ export const lastDayOff = sql`coalesce(no_class_days.last_date, no_class_days.da
 export const fallsWithin = (first: Value, last: Value = first) =>
   sql<boolean>`(no_class_days.date <= ${last} and ${lastDayOff} >= ${first})`;
 
-const namesSectionLevel = sql`sections.grade_level::text = any (grade_levels)`;
-
 /** For a query that has `sections`. */
-export const appliesToSection = sql<boolean>`(grade_levels = '{}' or ${namesSectionLevel})`;
+export const appliesToSection = sql<boolean>`(grade_levels = '{}' or sections.grade_level::text = any (grade_levels))`;
 
 /** Goes by the grade level that the student was in at the time. */
-export const appliesToStudent = (
-  studentId: Value,
-  yearId: Value,
-) => sql<boolean>`(grade_levels = '{}' or exists (
-  select from section_stays placed join sections on sections.id = placed.section_id
-  where placed.student_id = ${studentId} and placed.year_id = ${yearId}
-    and ${fallsWithin(sql`placed.first_day`, sql`placed.last_day`)} and ${namesSectionLevel}))`;
+export const appliesToStudent = (studentId: Value, yearId: Value) => sql<boolean>`(grade_levels = '{}'
+  or was_in_levels(${studentId}, ${yearId}, no_class_days.date, ${lastDayOff}, grade_levels))`;
 
 export const noClassDayRoutes = [
   route(noClassDaysApi.list, ({ db, yearId }) =>

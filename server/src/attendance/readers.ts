@@ -13,8 +13,9 @@ import { appliesToStudent, fallsWithin, lastDayOff } from './noClassDays';
  * would cost more to decode and send than to find.
  */
 function packed(studentId: Expression<unknown>, from: unknown = sql`null`, through: unknown = sql`null`) {
-  const first = sql`greatest(year.first_day, ${from})`;
-  const last = sql`least(year.last_day, ${through})`;
+  // As subqueries, these can bound an index scan under row-level security.
+  const first = sql`(select greatest(year.first_day, ${from}))`;
+  const last = sql`(select least(year.last_day, ${through}))`;
   return [
     sql<PackedAttendance['days']>`(
       select coalesce(string_agg(concat_ws(',', date, coalesce(status, ''), late_minutes, coalesce(time_in, ''),
@@ -46,27 +47,25 @@ export async function readPackedYear(db: Db, studentId: string, yearId: string |
   return year;
 }
 
-const findGlance = prepared<StudentYear & { today: string }>()((db, arg) => {
-  const today = sql`${arg('today')}::date`;
-  const monthStart = sql`case when ${today} between year.first_day and year.last_day
-    then date_trunc('month', ${today}::timestamp) end`;
-  return db
+const findGlance = prepared<StudentYear & { today: string }>()((db, arg) =>
+  db
     .selectFrom('yearSpans as year')
-    .select(sql<string | null>`to_char(${monthStart}, 'YYYY-MM')`.as('month'))
-    .select(
-      packed(
-        arg('studentId'),
-        sql`(${monthStart})::date`,
-        sql`(${monthStart} + interval '1 month - 1 day')::date`,
-      ),
+    .leftJoin(
+      sql<{ today: string }>`(select today, date_trunc('month', today::timestamp) as start
+        from (select ${arg('today')}::date) as given (today))`.as('month'),
+      (join) => join.on(sql<boolean>`today between year.first_day and year.last_day`),
     )
-    .where('yearId', '=', arg('yearId'));
-});
+    .select([
+      'today',
+      ...packed(arg('studentId'), sql`start::date`, sql`(start + interval '1 month')::date - 1`),
+    ])
+    .where('yearId', '=', arg('yearId')),
+);
 
 /** This month's rate, or the whole year's if today is not in that year. */
 export async function readAttendanceGlance(db: Db, studentId: string, yearId: string | null, today: string) {
   const [found] = await findGlance(db, { studentId, yearId, today });
-  return { month: found?.month ?? null, rate: summaryOf(unpack(found ?? nothing)).rate };
+  return { month: found?.today?.slice(0, 7) ?? null, rate: summaryOf(unpack(found ?? nothing)).rate };
 }
 
 /** Many students' year, by student. `summaryOf` gives the totals of the year or of any month. */
