@@ -22,6 +22,12 @@ export async function fill(page, values) {
   }
 }
 
+/** From a screen with the student search, opens the one student that the text finds. */
+export async function openStudent(page, text) {
+  await page.getByRole('searchbox').fill(text);
+  await page.keyboard.press('Enter');
+}
+
 export async function submitSignIn(page, { schoolCode, login, password }) {
   await fill(page, { 'School code': schoolCode, 'Username or student ID': login, Password: password });
   await press(page, 'Sign in');

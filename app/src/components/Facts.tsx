@@ -6,13 +6,18 @@ import { Text } from './Text';
 export const NO_VALUE = '—';
 
 /** Labelled values, in as many columns as fit. */
-export function Facts({ facts }: { facts: [label: string, value: string | null | undefined][] }) {
+export function Facts({
+  facts,
+}: {
+  facts: [label: string, value: string | null | undefined, note?: string][];
+}) {
   return (
     <View style={styles.grid}>
-      {facts.map(([label, value]) => (
+      {facts.map(([label, value, note]) => (
         <View key={label} style={[styles.fact, (value?.length ?? 0) > 18 && styles.long]}>
           <Text variant="label">{label}</Text>
           <Text selectable>{value || NO_VALUE}</Text>
+          {!!note && <Text variant="caption">{note}</Text>}
         </View>
       ))}
     </View>

@@ -9,19 +9,21 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  body?: string | null;
   detail?: string | null;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, detail, leading, trailing, onPress }: ListRowProps) {
+export function ListRow({ title, body, detail, leading, trailing, onPress }: ListRowProps) {
   const content = (
     <>
       {leading}
       <Row style={styles.middle}>
         <View style={styles.words}>
           <Text variant="strong">{title}</Text>
+          {!!body && <Text>{body}</Text>}
           {!!detail && <Text variant="caption">{detail}</Text>}
         </View>
         {trailing}

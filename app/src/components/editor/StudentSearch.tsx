@@ -18,7 +18,7 @@ import { Pager } from '../Pager';
 import { SearchBox } from '../SearchBox';
 
 interface Options {
-  onOpen: (studentId: string) => void;
+  onOpen: (studentId: string, student: StudentIdentity) => void;
   sectionId?: string;
   /** Whether to list everyone before anything is typed. */
   listsAll?: boolean;
@@ -43,7 +43,7 @@ export function useStudentSearch({ onOpen, sectionId, listsAll = true }: Options
     const found = (await session.queryClient.fetchQuery(options).catch(() => null))?.reply.students ?? [];
     const match =
       found.length === 1 ? found[0] : found.find(({ studentNo, lrn }) => q === studentNo || q === lrn);
-    if (match) onOpen(match.id);
+    if (match) onOpen(match.id, match);
   }
 
   const turnTo = (next: number) =>
@@ -64,12 +64,18 @@ export function useStudentSearch({ onOpen, sectionId, listsAll = true }: Options
 
 type Search = ReturnType<typeof useStudentSearch>;
 
-export function StudentSearchBox({ search }: { search: Search }) {
+export function StudentSearchBox({
+  search,
+  autoFocus = hasMouse && search.listsAll,
+}: {
+  search: Search;
+  autoFocus?: boolean;
+}) {
   const { t } = useTranslation();
   return (
     <SearchBox
       label={t('students.search')}
-      autoFocus={hasMouse && search.listsAll}
+      autoFocus={autoFocus}
       blurOnSubmit={!hasMouse}
       value={search.text}
       onChangeText={search.setText}
@@ -103,7 +109,7 @@ export function StudentResults({ search: { read, page, turnTo, onOpen, isFiltere
             leading={<Initials name={`${student.firstName} ${student.lastName}`} />}
             title={listName(student)}
             detail={detailOf(student)}
-            onPress={() => onOpen(student.id)}
+            onPress={() => onOpen(student.id, student)}
           />
         ))}
       </ListCard>

@@ -1,4 +1,3 @@
-import { formatShort, parseDecimal } from '@talaan/core/common/numbers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { TOUCH_TARGET } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Input, type InputProps } from '../Input';
 import { Field, useField, type FieldProps } from './Field';
+import { useNumberField } from './useNumberField';
 
 type TypedFieldProps = FieldProps & Omit<InputProps, 'value' | 'onChangeText'>;
 
@@ -77,7 +77,6 @@ export function PasswordField({ name, label, hint, ...input }: Omit<TypedFieldPr
   );
 }
 
-/** Its value is a whole count of the smallest unit. Text that is no number stays text, for the schema to refuse. */
 export function NumberField({
   name,
   label,
@@ -86,22 +85,14 @@ export function NumberField({
   decimals = 2,
   ...input
 }: TypedFieldProps & { decimals?: number }) {
-  const describe = (value: number | string) =>
-    typeof value === 'number' ? formatShort(value, decimals) : value;
-  const valueOf = (text: string) => parseDecimal(text, decimals) ?? (text || null);
-  const field = useField(name, describe);
-  const [typed, setTyped] = useState('');
+  const field = useNumberField(name, decimals);
   return (
     <Field label={label} hint={hint} optional={optional} {...field.notes}>
       <Input
         {...inputPropsOf(field, label)}
         inputMode={decimals ? 'decimal' : 'numeric'}
         {...input}
-        value={valueOf(typed) === field.value ? typed : describe(field.value ?? '')}
-        onChangeText={(text) => {
-          setTyped(text);
-          field.onChange(valueOf(text));
-        }}
+        {...field.input}
       />
     </Field>
   );

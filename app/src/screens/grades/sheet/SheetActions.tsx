@@ -2,13 +2,12 @@ import type { ClassSheet } from '@talaan/core/grades/api';
 import { gradeIn, progressOf } from '@talaan/core/grades/progress';
 import { quarterName } from '@talaan/core/grades/rules';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
+import { LeftOutLines } from '../../../components/sheet/LeftOutLines';
 import { Text } from '../../../components/Text';
 import { dotted } from '../../../hooks/useFormat';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
@@ -16,33 +15,6 @@ import { useIsWide } from '../../../theme/useTheme';
 import { LockButton, UnlockButton } from '../locking';
 import { cellKey, changesIn, type SheetStore } from './sheetStore';
 import { useSaveSheet } from './useSaveSheet';
-
-function LeftOutLines({ store }: { store: SheetStore }) {
-  const { t } = useTranslation();
-  const lines = useStore(store, (state) => state.leftOut);
-  if (lines.length === 0) return null;
-  return (
-    <Banner
-      tone="warning"
-      message={t('grades.unplaced')}
-      trailing={
-        <IconButton
-          icon="times"
-          label={t('common.dismiss')}
-          onPress={() => store.setState({ leftOut: [] })}
-        />
-      }
-    >
-      <ScrollView tabIndex={0} style={styles.lines}>
-        {lines.map(({ line, why }, index) => (
-          <Text key={index} variant="caption" tone="warning">
-            “{line.trim().slice(0, 80)}” {t(`grades.unplaced_${why}`)}
-          </Text>
-        ))}
-      </ScrollView>
-    </Banner>
-  );
-}
 
 export function SheetActions({
   store,
@@ -63,11 +35,12 @@ export function SheetActions({
     ({ edits }) =>
       sheet.rows.filter((row) => edits[cellKey(row, quarter)]?.text.trim() ?? gradeIn(row, quarter)).length,
   );
+  const leftOut = useStore(store, (state) => state.leftOut);
   useLeaveGuard(unsaved > 0);
 
   return (
     <>
-      <LeftOutLines store={store} />
+      <LeftOutLines lines={leftOut} onDismiss={() => store.setState({ leftOut: [] })} />
       <Row align="end">
         <Text variant="caption" style={isWide ? styles.beside : styles.above}>
           {dotted(
@@ -95,4 +68,4 @@ export function SheetActions({
   );
 }
 
-const styles = StyleSheet.create({ lines: { maxHeight: 96 }, beside: { flex: 1 }, above: { width: '100%' } });
+const styles = StyleSheet.create({ beside: { flex: 1 }, above: { width: '100%' } });

@@ -1,13 +1,12 @@
 import type { ClassSheet } from '@talaan/core/grades/api';
-import { placePaste } from '@talaan/core/grades/paste';
 import { gradeIn } from '@talaan/core/grades/progress';
 import { listName } from '@talaan/core/students/names';
 import { t } from 'i18next';
 
+import type { LeftOutLine } from '../../../components/sheet/LeftOutLines';
+import { readPaste } from '../../../components/sheet/readPaste';
 import { showToast } from '../../../stores/toast';
-import type { LeftOutLine, SheetStore } from './sheetStore';
-
-const LONGEST_PASTE = 30_000;
+import type { SheetStore } from './sheetStore';
 
 export function pasteInto(
   store: SheetStore,
@@ -15,15 +14,12 @@ export function pasteInto(
   from: { row: number; quarter: number },
   clipboard: string,
 ) {
-  // A whole spreadsheet column ends in thousands of empty lines.
-  const copied = clipboard.replace(/(?<![\r\n])[\r\n]+$/, '');
-  if (copied.length > LONGEST_PASTE) return showToast(t('grades.pasteTooLong'), 'danger');
-
   const quarters = sheet.quarters.slice(sheet.quarters.indexOf(from.quarter));
-  const { placed, unplaced } = placePaste(copied, sheet.rows, { row: from.row, columns: quarters.length });
-  const leftOut: LeftOutLine[] = unplaced;
+  const pasted = readPaste(clipboard, sheet.rows, { row: from.row, columns: quarters.length });
+  if (!pasted) return;
+  const leftOut: LeftOutLine[] = pasted.unplaced;
   const cells = [];
-  for (const { studentId, column, text } of placed) {
+  for (const { studentId, column, text } of pasted.placed) {
     const row = sheet.rows.find((one) => one.studentId === studentId)!;
     const quarter = quarters[column]!;
     if (gradeIn(row, quarter)?.locked) leftOut.push({ line: `${listName(row)} ${text}`, why: 'closed' });

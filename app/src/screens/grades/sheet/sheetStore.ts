@@ -2,10 +2,11 @@ import { check } from '@talaan/core/api/errors';
 import { parseDecimal } from '@talaan/core/common/numbers';
 import type { Language } from '@talaan/core/common/phrases';
 import { scoreChange, type SheetRow } from '@talaan/core/grades/api';
-import type { UnplacedLine } from '@talaan/core/grades/paste';
 import { gradeIn } from '@talaan/core/grades/progress';
 import type { TextInput } from 'react-native';
 import { createStore } from 'zustand';
+
+import type { LeftOutLine } from '../../../components/sheet/LeftOutLines';
 
 export interface Edit {
   studentId: string;
@@ -15,11 +16,6 @@ export interface Edit {
   was: number | null;
   /** Why the server refused it. */
   refusal?: string;
-}
-
-export interface LeftOutLine {
-  line: string;
-  why: UnplacedLine['why'] | 'closed';
 }
 
 interface SheetState {

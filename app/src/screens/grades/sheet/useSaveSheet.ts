@@ -6,10 +6,11 @@ import { t } from 'i18next';
 
 import type { ApiError } from '../../../api/api';
 import { NO_VALUE } from '../../../components/Facts';
+import type { LeftOutLine } from '../../../components/sheet/LeftOutLines';
 import { useFormat } from '../../../hooks/useFormat';
 import { useWrite } from '../../../hooks/useWrite';
 import { showToast } from '../../../stores/toast';
-import { cellKey, changesIn, checkScore, type Edit, type LeftOutLine, type SheetStore } from './sheetStore';
+import { cellKey, changesIn, checkScore, type Edit, type SheetStore } from './sheetStore';
 
 /** Shows the newer score beside each refused one. Saving again then replaces it on purpose. */
 function markRefused(store: SheetStore, refused: Edit[], current: ClassSheet) {
