@@ -1,6 +1,7 @@
 import { accountProblems } from './accounts/problems';
 import { attendanceProblems } from './attendance/problems';
 import { commonProblems } from './common/problems';
+import { feeProblems } from './fees/problems';
 import { gradeProblems } from './grades/problems';
 import { schoolProblems } from './school/problems';
 import { studentProblems } from './students/problems';
@@ -10,6 +11,7 @@ export const problems = {
   ...accountProblems,
   ...attendanceProblems,
   ...commonProblems,
+  ...feeProblems,
   ...gradeProblems,
   ...schoolProblems,
   ...studentProblems,

@@ -11,14 +11,20 @@ interface RecordKind {
 
 /** What each audited table holds, by its name in the database. The log shows no table that is missing here. */
 export const recordKinds: Record<string, RecordKind> = {
+  adjustments: { name: ['Subsidies and discounts', 'Mga subsidiya at diskuwento'], readWith: 'fees.read' },
   attendance_days: { name: ['Attendance', 'Pagpasok'], readWith: 'attendance.readSections' },
   classes: { name: ['Classes', 'Mga klase'], readWith: 'school.read' },
+  credit_moves: { name: ['Credit moves', 'Mga paglipat ng sobrang bayad'], readWith: 'fees.read' },
   enrollment_classes: { name: ['Students’ classes', 'Mga klase ng mag-aaral'], readWith: 'students.read' },
   enrollments: { name: ['Enrollments', 'Mga enrollment'], readWith: 'students.read' },
   grades: { name: ['Grades', 'Mga marka'], readWith: 'grades.readDrafts' },
   guardians: { name: ['Guardians', 'Mga tagapag-alaga'], readWith: 'students.read' },
+  invoices: { name: ['Invoices', 'Mga singil'], readWith: 'fees.read' },
   no_class_days: { name: ['No-class days', 'Mga araw na walang pasok'], readWith: 'school.read' },
   past_sections: { name: ['Section changes', 'Mga paglipat ng seksyon'], readWith: 'students.read' },
+  payment_shares: { name: ['Payments by year', 'Mga bayad ayon sa taon'], readWith: 'fees.read' },
+  payments: { name: ['Payments', 'Mga bayad'], readWith: 'fees.read' },
+  promissory_notes: { name: ['Promissory notes', 'Mga promissory note'], readWith: 'fees.read' },
   school_years: { name: ['School years', 'Mga taong panuruan'], readWith: 'school.read' },
   schools: { name: ['School settings', 'Mga setting ng paaralan'], readWith: 'school.read' },
   sections: { name: ['Sections', 'Mga seksyon'], readWith: 'school.read' },

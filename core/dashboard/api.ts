@@ -3,11 +3,13 @@ import * as z from 'zod';
 import { endpoint } from '../api/endpoint';
 import { attendanceGlance } from '../attendance/api';
 import { yearFilter } from '../common/fields';
+import { feesGlance } from '../fees/api';
 import { gradesGlance } from '../grades/api';
 
 const dashboard = z.object({
   grades: gradesGlance,
   attendance: attendanceGlance,
+  fees: feesGlance,
 });
 export type Dashboard = z.infer<typeof dashboard>;
 

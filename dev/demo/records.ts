@@ -1,6 +1,7 @@
 import type { Db } from '@talaan/server/db/tables';
 
 import { seedAttendance } from './attendance';
+import { seedFees } from './fees';
 import { seedGrades } from './grades';
 import type { Random } from './random';
 import type { DemoSchool } from './school';
@@ -11,4 +12,5 @@ export type RecordSeeder = (db: Db, school: DemoSchool, random: Random) => Promi
 export const recordSeeders: [keyof DemoSchool['staffIds'], RecordSeeder][] = [
   ['registrar', seedGrades],
   ['registrar', seedAttendance],
+  ['cashier', seedFees],
 ];

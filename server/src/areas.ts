@@ -2,6 +2,7 @@ import { accountsArea } from './accounts/routes';
 import { attendanceArea } from './attendance/routes';
 import { auditArea } from './audit/routes';
 import { dashboardArea } from './dashboard/routes';
+import { feesArea } from './fees/routes';
 import { gradesArea } from './grades/routes';
 import type { Area } from './http/route';
 import { printingArea } from './printing/routes';
@@ -13,6 +14,7 @@ export const areas: Record<string, Area> = {
   attendance: attendanceArea,
   audit: auditArea,
   dashboard: dashboardArea,
+  fees: feesArea,
   grades: gradesArea,
   printing: printingArea,
   school: schoolArea,

@@ -1,6 +1,7 @@
 import { dashboardApi } from '@talaan/core/dashboard/api';
 
 import { readAttendanceGlance } from '../attendance/readers';
+import { readFeesGlance } from '../fees/ledgers';
 import { readGradeReport } from '../grades/report';
 import { studentInReach } from '../http/reach';
 import { route, type Area } from '../http/route';
@@ -10,11 +11,12 @@ export const dashboardArea: Area = {
     // Each figure comes from its own area's reader, so a card can't disagree with its screen.
     route(dashboardApi.read, async (call) => {
       const studentId = await studentInReach(call, undefined);
-      const [grades, attendance] = await Promise.all([
+      const [grades, attendance, fees] = await Promise.all([
         readGradeReport(call.db, studentId, call.yearId),
         readAttendanceGlance(call.db, studentId, call.yearId, call.today),
+        readFeesGlance(call.db, studentId, call.yearId, call.today),
       ]);
-      return { grades, attendance };
+      return { grades, attendance, fees };
     }),
   ],
 };

@@ -37,12 +37,21 @@ export async function lockRecord<Name extends RecordName>(db: Db, table: Name, i
   return current;
 }
 
-/** The row that an earlier sending of this create made, if any. Refuses if the two differ. */
-export async function findRepeat<Name extends RecordName>(db: Db, table: Name, sent: { id?: string }) {
+/**
+ * The row that an earlier sending of this create made, if any. Refuses if the two differ.
+ * `filledIn` are the fields that the server fills in when they are left empty.
+ */
+export async function findRepeat<Name extends RecordName>(
+  db: Db,
+  table: Name,
+  sent: { id?: string },
+  filledIn: string[] = [],
+) {
   if (!sent.id) return undefined;
   await takeTurn(db, sent.id);
   const current = await findLocked(db, table, sent.id);
-  if (current && !isDeepStrictEqual({ ...current, ...sent }, current)) {
+  const given = Object.entries(sent).filter(([name, value]) => value !== null || !filledIn.includes(name));
+  if (current && !isDeepStrictEqual({ ...current, ...Object.fromEntries(given) }, current)) {
     throw new Refusal(409, 'alreadySaved', { current });
   }
   return current;

@@ -4,6 +4,7 @@ import type { Generated, Kysely, Selectable } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { AttendanceTables } from '../attendance/tables';
 import type { AuditTables } from '../audit/tables';
+import type { FeeTables } from '../fees/tables';
 import type { GradeTables } from '../grades/tables';
 import type { SchoolTables } from '../school/tables';
 import type { StudentTables } from '../students/tables';
@@ -16,7 +17,7 @@ export type RecordTable<Fields> = Omit<Fields, keyof Saved> & {
 };
 
 export interface Tables
-  extends AccountTables, AttendanceTables, AuditTables, GradeTables, SchoolTables, StudentTables {}
+  extends AccountTables, AttendanceTables, AuditTables, FeeTables, GradeTables, SchoolTables, StudentTables {}
 
 /** A connection that sees one school's rows. */
 export type Db = Kysely<Tables>;

@@ -17,10 +17,13 @@ import { route, type Call, type Route } from './route';
 interface RecordRules<Name extends RecordName, Fields> {
   /** Fields that keep the value they were created with. `studentId` always does. */
   fixed?: (keyof Fields & string)[];
+  /** Fields that `prepare` fills in when they are left empty. */
+  filledIn?: (keyof Fields & string)[];
   /** Checks a save, and gives the row to store. `current` is missing on a create. */
   prepare?(call: Call, fields: Fields, current?: Row<Name>): Promise<Insertable<Tables[Name]>>;
   afterSave?(call: Call, row: Row<Name>, previous?: Row<Name>): Promise<void>;
   beforeDelete?(call: Call, row: Row<Name>): Promise<void>;
+  afterDelete?(call: Call, row: Row<Name>): Promise<void>;
 }
 
 /** The routes of `recordEndpoints`. They are for permissions that cover the whole school. */
@@ -47,7 +50,7 @@ export function recordRoutes<Name extends RecordName, Create extends Endpoint>(
   return [
     schoolWide(
       endpoints.create,
-      async (call, input) => (await findRepeat(call.db, table, input)) ?? save(call, input),
+      async (call, input) => (await findRepeat(call.db, table, input, rules.filledIn)) ?? save(call, input),
     ),
 
     schoolWide(endpoints.update, async (call, { id, version, ...fields }) => {
@@ -60,8 +63,10 @@ export function recordRoutes<Name extends RecordName, Create extends Endpoint>(
     }),
 
     schoolWide(endpoints.remove, async (call, { id }) => {
-      await rules.beforeDelete?.(call, await lockRecord(call.db, table, id));
+      const row = await lockRecord(call.db, table, id);
+      await rules.beforeDelete?.(call, row);
       await deleteRecord(call.db, table, id);
+      await rules.afterDelete?.(call, row);
     }),
   ];
 }

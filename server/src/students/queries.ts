@@ -24,12 +24,13 @@ function placementIn(db: Db, yearId: Expression<string> | string | null) {
 
 const identityColumns = ['id', 'studentNo', 'lrn', ...nameColumns] as const;
 
+/** What every desk may see of students, with their sections in that year. */
+export function selectIdentities(db: Db, yearId: Expression<string> | string | null) {
+  return db.selectFrom('students').select([...identityColumns, placementIn(db, yearId)]);
+}
+
 export function readIdentity(db: Db, id: string, yearId: string | null) {
-  return db
-    .selectFrom('students')
-    .select([...identityColumns, placementIn(db, yearId)])
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+  return selectIdentities(db, yearId).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 const findPage = prepared<{
