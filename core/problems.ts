@@ -3,6 +3,9 @@ import { attendanceProblems } from './attendance/problems';
 import { commonProblems } from './common/problems';
 import { feeProblems } from './fees/problems';
 import { gradeProblems } from './grades/problems';
+import { guidanceProblems } from './guidance/problems';
+import { healthProblems } from './health/problems';
+import { libraryProblems } from './library/problems';
 import { schoolProblems } from './school/problems';
 import { studentProblems } from './students/problems';
 
@@ -13,6 +16,9 @@ export const problems = {
   ...commonProblems,
   ...feeProblems,
   ...gradeProblems,
+  ...guidanceProblems,
+  ...healthProblems,
+  ...libraryProblems,
   ...schoolProblems,
   ...studentProblems,
 };

@@ -16,6 +16,8 @@ export const commonProblems = {
   badPhone: ['Enter a number such as 0917 123 4567', 'Maglagay ng numero gaya ng 0917 123 4567'],
   badCharacters: ['This has characters that can’t be saved', 'May mga karakter ito na hindi mase-save'],
   endsBeforeStart: ['This can’t be before the start', 'Hindi ito puwedeng mauna sa simula'],
+  notYetHappened: ['This day hasn’t come yet', 'Hindi pa dumarating ang araw na ito'],
+  dayHasPassed: ['Choose today or a later day', 'Piliin ang araw na ito o mas huli pa'],
   invalid: ['Check the marked fields', 'Suriin ang mga may markang field'],
   badRequest: ['The request could not be read', 'Hindi mabasa ang kahilingan'],
   tooLarge: ['This is too large to send', 'Masyado itong malaki para ipadala'],

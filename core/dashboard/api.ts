@@ -5,11 +5,13 @@ import { attendanceGlance } from '../attendance/api';
 import { yearFilter } from '../common/fields';
 import { feesGlance } from '../fees/api';
 import { gradesGlance } from '../grades/api';
+import { libraryGlance } from '../library/api';
 
 const dashboard = z.object({
   grades: gradesGlance,
   attendance: attendanceGlance,
   fees: feesGlance,
+  library: libraryGlance,
 });
 export type Dashboard = z.infer<typeof dashboard>;
 

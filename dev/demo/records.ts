@@ -3,6 +3,9 @@ import type { Db } from '@talaan/server/db/tables';
 import { seedAttendance } from './attendance';
 import { seedFees } from './fees';
 import { seedGrades } from './grades';
+import { seedGuidance } from './guidance';
+import { seedHealth } from './health';
+import { seedLibrary } from './library';
 import type { Random } from './random';
 import type { DemoSchool } from './school';
 
@@ -13,4 +16,7 @@ export const recordSeeders: [keyof DemoSchool['staffIds'], RecordSeeder][] = [
   ['registrar', seedGrades],
   ['registrar', seedAttendance],
   ['cashier', seedFees],
+  ['nurse', seedHealth],
+  ['librarian', seedLibrary],
+  ['counselor', seedGuidance],
 ];

@@ -4,7 +4,10 @@ import { auditArea } from './audit/routes';
 import { dashboardArea } from './dashboard/routes';
 import { feesArea } from './fees/routes';
 import { gradesArea } from './grades/routes';
+import { guidanceArea } from './guidance/routes';
+import { healthArea } from './health/routes';
 import type { Area } from './http/route';
+import { libraryArea } from './library/routes';
 import { printingArea } from './printing/routes';
 import { schoolArea } from './school/routes';
 import { studentsArea } from './students/routes';
@@ -16,6 +19,9 @@ export const areas: Record<string, Area> = {
   dashboard: dashboardArea,
   fees: feesArea,
   grades: gradesArea,
+  guidance: guidanceArea,
+  health: healthArea,
+  library: libraryArea,
   printing: printingArea,
   school: schoolArea,
   students: studentsArea,

@@ -77,7 +77,12 @@ export async function updateRecord<Name extends RecordName>(
 }
 
 export function inUseBy(table: string): Refusal {
-  return new Refusal(409, 'inUse', { values: { dependents: recordKinds[table]?.name ?? table } });
+  const { name = table, confidential } = recordKinds[table] ?? {};
+  // The office must not learn this way that a student has been to the clinic or the counselor.
+  const dependents = confidential
+    ? (['those of another desk', 'mga rekord ng ibang tanggapan'] as const)
+    : name;
+  return new Refusal(409, 'inUse', { values: { dependents } });
 }
 
 export async function deleteRecord(db: Db, table: RecordName, id: string): Promise<void> {

@@ -6,6 +6,9 @@ import type { AttendanceTables } from '../attendance/tables';
 import type { AuditTables } from '../audit/tables';
 import type { FeeTables } from '../fees/tables';
 import type { GradeTables } from '../grades/tables';
+import type { GuidanceTables } from '../guidance/tables';
+import type { HealthTables } from '../health/tables';
+import type { LibraryTables } from '../library/tables';
 import type { SchoolTables } from '../school/tables';
 import type { StudentTables } from '../students/tables';
 
@@ -17,7 +20,17 @@ export type RecordTable<Fields> = Omit<Fields, keyof Saved> & {
 };
 
 export interface Tables
-  extends AccountTables, AttendanceTables, AuditTables, FeeTables, GradeTables, SchoolTables, StudentTables {}
+  extends
+    AccountTables,
+    AttendanceTables,
+    AuditTables,
+    FeeTables,
+    GradeTables,
+    GuidanceTables,
+    HealthTables,
+    LibraryTables,
+    SchoolTables,
+    StudentTables {}
 
 /** A connection that sees one school's rows. */
 export type Db = Kysely<Tables>;

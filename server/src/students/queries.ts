@@ -29,8 +29,18 @@ export function selectIdentities(db: Db, yearId: Expression<string> | string | n
   return db.selectFrom('students').select([...identityColumns, placementIn(db, yearId)]);
 }
 
+const identities = (db: Db, yearId: string | null) =>
+  db.selectFrom('students').select([...identityColumns, placementIn(db, yearId)]);
+
 export function readIdentity(db: Db, id: string, yearId: string | null) {
-  return selectIdentities(db, yearId).where('id', '=', id).executeTakeFirstOrThrow();
+  return identities(db, yearId).where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+/** The student that a column names, for a desk's list of many students' records. */
+export function identityOf(db: Db, idColumn: string, yearId: string | null) {
+  return jsonObjectFrom(identities(db, yearId).where('id', '=', sql.ref<string>(idColumn)))
+    .$notNull()
+    .as('student');
 }
 
 const findPage = prepared<{

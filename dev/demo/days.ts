@@ -1,0 +1,19 @@
+import { differenceInCalendarDays, isWeekend, parseISO } from 'date-fns';
+
+import type { Random } from './random';
+import { shiftDate } from './structure';
+
+/** That day, or the Friday before if it falls on a weekend. */
+export function weekdayBy(date: string): string {
+  return isWeekend(parseISO(date)) ? weekdayBy(shiftDate(date, -1)) : date;
+}
+
+/** A weekday of the year, no later than `lastDay`. */
+export function someWeekday(
+  random: Random,
+  year: { startsOn: string; endsOn: string },
+  lastDay: string,
+): string {
+  const days = differenceInCalendarDays(lastDay < year.endsOn ? lastDay : year.endsOn, year.startsOn);
+  return weekdayBy(shiftDate(year.startsOn, random.between(0, days)));
+}
