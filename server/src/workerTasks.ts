@@ -1,2 +1,3 @@
 // What `inWorker` can run. Only worker threads load this file, so others import just types from these modules.
-export { writeWorkbook } from './files/workbook';
+export { writeForms } from './files/forms';
+export { writeCells, writeWorkbook } from './files/workbook';

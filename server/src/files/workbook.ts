@@ -1,4 +1,12 @@
-import writeExcelFile, { type CellObject } from 'write-excel-file/node';
+import writeExcelFile, {
+  type CellObject,
+  type Feature,
+  type FileContent,
+  type Sheet as CellSheet,
+} from 'write-excel-file/node';
+import { insertElementMarkupAccordingToOrderOfSiblings as insertElement } from 'write-excel-file/utility';
+
+import { ruled, shaded } from './cellStyles';
 
 /** Numbers arrive as they are stored, in centavos or hundredths, and dates as YYYY-MM-DD. */
 const kinds = {
@@ -31,9 +39,6 @@ export interface Sheet {
   totals?: Value[][];
 }
 
-export const ruled = { borderStyle: 'thin', borderColor: '#999999', alignVertical: 'center' } as const;
-export const shaded = { ...ruled, fontWeight: 'bold', backgroundColor: '#EEEEEE', wrap: true } as const;
-
 /** A string is stored and formatted as text, so "=1+1" is no formula and "007" keeps its zeros. */
 function cellOf(value: Value | undefined, { kind = 'text' }: Column): CellObject {
   const { format, perUnit } = kinds[kind];
@@ -43,16 +48,36 @@ function cellOf(value: Value | undefined, { kind = 'text' }: Column): CellObject
   return { type: String, value: value ?? undefined, format: kinds.text.format, wrap: true };
 }
 
+const SHEET_XML = 'xl/worksheets/sheet{id}.xml';
+
+const printsOnePageWide: Feature<FileContent | string> = {
+  files: {
+    transform: {
+      [SHEET_XML]: {
+        transform: (xml) =>
+          insertElement(xml, SHEET_XML, 'worksheet', '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>'),
+        transformElementAttributes: (tag, attributes) =>
+          tag === 'pageSetup' ? { ...attributes, fitToHeight: 0 } : attributes,
+      },
+    },
+  },
+};
+
+/** An .xlsx file that is laid out cell by cell. */
+export function writeCells(sheets: CellSheet<FileContent>[]): Promise<Uint8Array> {
+  const sideways = sheets.map((sheet) => ({ ...sheet, orientation: 'landscape' as const }));
+  return writeExcelFile(sideways, { fontSize: 11, features: [printsOnePageWide] }).toBuffer();
+}
+
 /** An .xlsx file with one table on each sheet. */
 export function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array> {
-  return writeExcelFile(
+  return writeCells(
     sheets.map(({ name, title, columns, rows, totals = [] }) => {
       const rowOf = (style: typeof ruled) => (row: Value[]) =>
         columns.map((column, index) => ({ ...style, ...cellOf(row[index], column) }));
       const above = title ? [...title.map((value) => [{ value, fontWeight: 'bold' as const }]), []] : [];
       return {
         sheet: name,
-        orientation: 'landscape' as const,
         stickyRowsCount: above.length + 1,
         columns: columns.map(({ width }) => ({ width })),
         data: [
@@ -63,5 +88,5 @@ export function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array> {
         ],
       };
     }),
-  ).toBuffer();
+  );
 }
