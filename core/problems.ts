@@ -1,4 +1,5 @@
 import { accountProblems } from './accounts/problems';
+import { announcementProblems } from './announcements/problems';
 import { attendanceProblems } from './attendance/problems';
 import { commonProblems } from './common/problems';
 import { feeProblems } from './fees/problems';
@@ -12,6 +13,7 @@ import { studentProblems } from './students/problems';
 /** Every message that a form or the API gives for a refusal. */
 export const problems = {
   ...accountProblems,
+  ...announcementProblems,
   ...attendanceProblems,
   ...commonProblems,
   ...feeProblems,

@@ -74,6 +74,7 @@ const permissions = {
   'guidance.write': { counselor: 'school' },
 
   'announcements.read': { ...desks, student: 'own' },
+  'announcements.receive': { student: 'own' },
   'announcements.post': desks,
   'announcements.editAny': { admin: 'school' },
 

@@ -11,6 +11,7 @@ interface RecordKind {
 
 /** What each audited table holds, by its name in the database. The log shows no table that is missing here. */
 export const recordKinds: Record<string, RecordKind> = {
+  announcements: { name: ['Announcements', 'Mga anunsyo'], readWith: 'announcements.read' },
   adjustments: { name: ['Subsidies and discounts', 'Mga subsidiya at diskuwento'], readWith: 'fees.read' },
   attendance_days: { name: ['Attendance', 'Pagpasok'], readWith: 'attendance.readSections' },
   classes: { name: ['Classes', 'Mga klase'], readWith: 'school.read' },

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { announcementsGlance } from '../announcements/api';
 import { endpoint } from '../api/endpoint';
 import { attendanceGlance } from '../attendance/api';
 import { yearFilter } from '../common/fields';
@@ -12,6 +13,7 @@ const dashboard = z.object({
   attendance: attendanceGlance,
   fees: feesGlance,
   library: libraryGlance,
+  announcements: announcementsGlance,
 });
 export type Dashboard = z.infer<typeof dashboard>;
 

@@ -1,5 +1,6 @@
 import type { Db } from '@talaan/server/db/tables';
 
+import { seedAnnouncements } from './announcements';
 import { seedAttendance } from './attendance';
 import { seedFees } from './fees';
 import { seedGrades } from './grades';
@@ -19,4 +20,5 @@ export const recordSeeders: [keyof DemoSchool['staffIds'], RecordSeeder][] = [
   ['nurse', seedHealth],
   ['librarian', seedLibrary],
   ['counselor', seedGuidance],
+  ['admin', seedAnnouncements],
 ];

@@ -1,4 +1,5 @@
 import { accountsArea } from './accounts/routes';
+import { announcementsArea } from './announcements/routes';
 import { attendanceArea } from './attendance/routes';
 import { auditArea } from './audit/routes';
 import { dashboardArea } from './dashboard/routes';
@@ -8,12 +9,14 @@ import { guidanceArea } from './guidance/routes';
 import { healthArea } from './health/routes';
 import type { Area } from './http/route';
 import { libraryArea } from './library/routes';
+import { notificationsArea } from './notifications/routes';
 import { printingArea } from './printing/routes';
 import { schoolArea } from './school/routes';
 import { studentsArea } from './students/routes';
 
 export const areas: Record<string, Area> = {
   accounts: accountsArea,
+  announcements: announcementsArea,
   attendance: attendanceArea,
   audit: auditArea,
   dashboard: dashboardArea,
@@ -22,6 +25,7 @@ export const areas: Record<string, Area> = {
   guidance: guidanceArea,
   health: healthArea,
   library: libraryArea,
+  notifications: notificationsArea,
   printing: printingArea,
   school: schoolArea,
   students: studentsArea,

@@ -7,6 +7,7 @@ import { api } from './http/api';
 import { errorHandler } from './http/errorHandler';
 import { Refusal } from './http/refusal';
 import { startJobs } from './jobs';
+import { startStreams } from './notifications/streams';
 import type { Services } from './services';
 
 interface ServerOptions {
@@ -31,11 +32,13 @@ export async function buildServer(services: Services, options: ServerOptions = {
 
   const jobs = await startJobs(services, server.log);
   server.addHook('onClose', jobs.stop);
+  const streams = startStreams(services, server.log);
+  server.addHook('preClose', streams.stop);
 
   server.get('/healthz', async () => {
     await services.database.read(null, (db) => sql`select`.execute(db));
     return { status: 'ok' };
   });
-  await server.register(api, { prefix: API_PREFIX, areas, services: { ...services, jobs } });
+  await server.register(api, { prefix: API_PREFIX, areas, services: { ...services, jobs, streams } });
   return server;
 }

@@ -47,13 +47,14 @@ export async function startSession(db: Db, userId: string, idleSeconds: number, 
 
 export const sessionEnd = sql<string>`last_seen_at + idle_seconds * interval '1 second'`;
 
-const findCaller = prepared<{ tokenHash: string; now: string }>()((db, arg) =>
+const findCaller = prepared<{ tokenHash: string; now: string; attended: boolean }>()((db, arg) =>
   db
     // Noting activity once a minute keeps most reads from writing.
     .with('seen', (query) =>
       query
         .updateTable('sessions')
         .set({ lastSeenAt: arg('now') })
+        .where(arg('attended'))
         .where('tokenHash', '=', arg('tokenHash'))
         .where(sessionEnd, '>', arg('now'))
         .where(sql<string>`last_seen_at + interval '1 minute'`, '<', arg('now')),
@@ -75,8 +76,8 @@ const findCaller = prepared<{ tokenHash: string; now: string }>()((db, arg) =>
     .where(sql<boolean>`users.active and schools.partner`),
 );
 
-export async function authenticate(db: Db, token: Token, now: Date): Promise<Caller> {
-  const [found] = await findCaller(db, { tokenHash: token.tokenHash, now: now.toISOString() });
+export async function authenticate(db: Db, token: Token, now: Date, attended = true): Promise<Caller> {
+  const [found] = await findCaller(db, { tokenHash: token.tokenHash, now: now.toISOString(), attended });
   if (!found) throw new Refusal(401, 'signedOut');
   return Object.assign(found, token, { passwordState: passwordState(found, now) });
 }

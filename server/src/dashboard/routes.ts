@@ -1,5 +1,6 @@
 import { dashboardApi } from '@talaan/core/dashboard/api';
 
+import { readLatestAnnouncements } from '../announcements/queries';
 import { readAttendanceGlance } from '../attendance/readers';
 import { readFeesGlance } from '../fees/ledgers';
 import { readGradeReport } from '../grades/report';
@@ -12,13 +13,14 @@ export const dashboardArea: Area = {
     // Each figure comes from its own area's reader, so a card can't disagree with its screen.
     route(dashboardApi.read, async (call) => {
       const studentId = await studentInReach(call, undefined);
-      const [grades, attendance, fees, library] = await Promise.all([
+      const [grades, attendance, fees, library, announcements] = await Promise.all([
         readGradeReport(call.db, studentId, call.yearId),
         readAttendanceGlance(call.db, studentId, call.yearId, call.today),
         readFeesGlance(call.db, studentId, call.yearId, call.today),
         readLibraryGlance(call, studentId),
+        readLatestAnnouncements(call, studentId),
       ]);
-      return { grades, attendance, fees, library };
+      return { grades, attendance, fees, library, announcements };
     }),
   ],
 };

@@ -2,6 +2,7 @@ import type { Saved } from '@talaan/core/api/records';
 import type { Generated, Kysely, Selectable } from 'kysely';
 
 import type { AccountTables } from '../accounts/tables';
+import type { AnnouncementTables } from '../announcements/tables';
 import type { AttendanceTables } from '../attendance/tables';
 import type { AuditTables } from '../audit/tables';
 import type { FeeTables } from '../fees/tables';
@@ -9,6 +10,7 @@ import type { GradeTables } from '../grades/tables';
 import type { GuidanceTables } from '../guidance/tables';
 import type { HealthTables } from '../health/tables';
 import type { LibraryTables } from '../library/tables';
+import type { NotificationTables } from '../notifications/tables';
 import type { SchoolTables } from '../school/tables';
 import type { StudentTables } from '../students/tables';
 
@@ -22,6 +24,7 @@ export type RecordTable<Fields> = Omit<Fields, keyof Saved> & {
 export interface Tables
   extends
     AccountTables,
+    AnnouncementTables,
     AttendanceTables,
     AuditTables,
     FeeTables,
@@ -29,6 +32,7 @@ export interface Tables
     GuidanceTables,
     HealthTables,
     LibraryTables,
+    NotificationTables,
     SchoolTables,
     StudentTables {}
 

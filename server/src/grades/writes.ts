@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { prepared } from '../db/prepared';
 import { Refusal } from '../http/refusal';
 import type { Call } from '../http/route';
+import { notify } from '../notifications/news';
 import { readSheet } from './sheets';
 
 type Sheet = Awaited<ReturnType<typeof readSheet>>;
@@ -14,18 +15,18 @@ const holdClass = prepared<{ classId: string }>()((db, arg) =>
     .selectFrom('classes')
     .innerJoin('sections', 'sections.id', 'classes.sectionId')
     .innerJoin('schoolYears as year', 'year.id', 'sections.yearId')
-    .select('classes.id')
+    .select('sections.yearId')
     .where('classes.id', '=', arg('classId'))
     .forShare('year')
     .forNoKeyUpdate('classes'),
 );
 
 /** Writers of one class take turns, and its year's settings can't change under them. */
-async function holdSheet(call: Call, classId: string): Promise<Sheet> {
-  await holdClass(call.db, { classId });
+async function holdSheet(call: Call, classId: string) {
+  const [held] = await holdClass(call.db, { classId });
   const sheet = await readSheet(call, classId);
   if (call.reach !== 'school' && !sheet.mayWrite) throw new Refusal(403, 'forbidden');
-  return sheet;
+  return { ...sheet, ...held };
 }
 
 const writeScores = prepared<{ subjectId: string; changes: string }>()(
@@ -90,5 +91,12 @@ export async function setLocked(
     .execute();
   if (changed.length === 0)
     throw new Refusal(409, locked ? 'nothingToLock' : 'nothingToUnlock', { current: sheet });
+  if (locked) {
+    const { yearId } = sheet;
+    await notify(
+      call.db,
+      changed.map((grade) => ({ kind: 'grades', yearId, studentId: grade.studentId })),
+    );
+  }
   return readSheet(call, classId);
 }

@@ -4,6 +4,7 @@ import { check } from '@talaan/core/api/errors';
 import { wallClock } from '@talaan/core/common/dates';
 import { id } from '@talaan/core/common/fields';
 import type { Language } from '@talaan/core/common/phrases';
+import { UNATTENDED_HEADER } from '@talaan/core/notifications/api';
 import type { ProblemCode } from '@talaan/core/problems';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
@@ -11,11 +12,13 @@ import * as z from 'zod';
 import { authenticate, readToken, type Caller } from '../accounts/sessions';
 import type { Db } from '../db/tables';
 import type { Jobs } from '../jobs';
+import type { Streams } from '../notifications/streams';
 import type { Services } from '../services';
 import { InvalidInput, Refusal } from './refusal';
 
 export interface RouteServices extends Services {
   jobs: Jobs;
+  streams: Streams;
 }
 
 export interface Route<Result = unknown> {
@@ -111,8 +114,9 @@ export function checkedRoute<E extends Endpoint, Result>(
       async answer(request, { database, clock }) {
         const token = readToken(request.headers.authorization);
         const now = clock();
+        const attended = !request.headers[UNATTENDED_HEADER];
         return database.read(token.schoolId, async (db) =>
-          run(request, db, await authenticate(db, token, now), now),
+          run(request, db, await authenticate(db, token, now, attended), now),
         );
       },
     };
