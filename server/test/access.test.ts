@@ -2,19 +2,9 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { apiClient } from '../../dev/server/apiClient';
 import { everyone } from './access/people';
+import { access, endpointOf } from './support/access';
 import { workingSchool } from './support/school';
 import { testServer } from './support/server';
-
-/**
- * This test's own copy of who may do what, a file per area. For each route:
- * - `may`: who of `workingSchool` is answered. Everyone else must get 403.
- * - `sends(school, who)`: a valid request about the school's `student`, Narra or its classes.
- * - `harmless`: another school that sends these ids is answered, but with nothing of this school's.
- */
-const access = Object.assign(
-  {},
-  ...Object.values(import.meta.glob('./access/*.ts', { eager: true })).map((file) => file.default),
-);
 
 const talaan = testServer();
 let school, otherSchool;
@@ -33,8 +23,7 @@ test('the table names every route of the OpenAPI document, and no other', async 
 });
 
 test.each(Object.entries(access).filter(([, rule]) => rule !== 'public'))('%s', async (route, rule) => {
-  const [method, path] = route.split(' ');
-  const endpoint = { method, path: path.replace(/{(\w+)}/g, ':$1') };
+  const endpoint = endpointOf(route);
   const requestFor = async (who) => (await rule.sends?.(school, who)) ?? {};
   const send = async (home, name, sent) =>
     (rule.endsSession ? await home.signIn(home[name].credentials) : home[name]).send(endpoint, sent);

@@ -14,3 +14,11 @@ export function sheetOf({ content }) {
 export function rowsOf(file) {
   return utils.sheet_to_json(sheetOf(file), { header: 1, raw: false, defval: '' });
 }
+
+/** All the text of a PDF or a workbook. */
+export async function textOf(file) {
+  if (file.name.endsWith('.pdf')) return (await pagesOf(file)).join('\n');
+  return Object.values(read(file.content).Sheets)
+    .map((sheet) => utils.sheet_to_csv(sheet))
+    .join('\n');
+}

@@ -5,6 +5,9 @@ import type { Enrollment, Student } from '@talaan/core/students/api';
 import { t, type ParseKeys } from 'i18next';
 
 import { attendanceAuditFields } from '../attendance/auditFields';
+import { guidanceAuditFields } from '../guidance/auditFields';
+import { healthAuditFields } from '../health/auditFields';
+import { libraryAuditFields } from '../library/auditFields';
 import { roleNames } from './roleNames';
 
 /** A field's label, and how to put its value into words where it isn't text, a date, an id or a yes or no. */
@@ -15,6 +18,9 @@ export type AuditFields = Record<string, Record<string, AuditField>>;
 
 export const auditFields: AuditFields = {
   ...attendanceAuditFields,
+  ...guidanceAuditFields,
+  ...healthAuditFields,
+  ...libraryAuditFields,
   schools: {
     name: 'common.name',
     code: 'accounts.schoolCode',

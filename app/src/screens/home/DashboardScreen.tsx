@@ -41,7 +41,7 @@ export function DashboardScreen() {
             <GradesTile glance={dashboard.grades} />
             <AttendanceTile glance={dashboard.attendance} />
             <FeesTile />
-            <LibraryTile />
+            <LibraryTile glance={dashboard.library} />
           </TileGrid>
           <LatestAnnouncements />
         </>

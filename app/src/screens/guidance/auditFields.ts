@@ -1,0 +1,18 @@
+import { formatTime } from '@talaan/core/common/formats';
+
+import type { AuditFields } from '../accounts/auditFields';
+import { listedStudents } from '../accounts/listedStudents';
+import { sessionStatusName } from './sessionRow';
+
+export const guidanceAuditFields: AuditFields = {
+  guidance_sessions: {
+    date: 'guidance.date',
+    time: ['guidance.time', formatTime],
+    status: ['common.status', sessionStatusName],
+    counselorId: 'guidance.counselor',
+    message: 'guidance.message',
+    notes: 'guidance.notes',
+    sharedWithStudent: 'guidance.notesShared',
+    studentIds: listedStudents,
+  },
+};
