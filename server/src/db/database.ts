@@ -66,9 +66,13 @@ async function skipsRowSecurity(pool: pg.Pool): Promise<boolean> {
 }
 
 /** Gives the error to throw. Whether one more statement works tells a lost connection from any other failure. */
-async function releaseAfter(error: unknown, client: pg.PoolClient, statement?: string): Promise<unknown> {
+async function releaseAfter(
+  error: unknown,
+  client: pg.PoolClient,
+  statement: string | null,
+): Promise<unknown> {
   try {
-    if (statement || !(error instanceof Refusal)) await client.query(statement ?? 'select');
+    if (statement) await client.query(statement);
   } catch {
     client.release(true);
     return new DatabaseUnavailable(error);
@@ -117,8 +121,9 @@ export async function openDatabase(connectionString: string): Promise<Database> 
       const client = await connect();
       // The school is set in the round trip of the first query, and nothing is returned unless it took.
       const [entered, worked] = await Promise.allSettled([enterSchool(client, schoolId), lend(client, work)]);
-      if (entered.status === 'rejected') throw await releaseAfter(entered.reason, client);
-      if (worked.status === 'rejected') throw await releaseAfter(worked.reason, client);
+      if (entered.status === 'rejected') throw await releaseAfter(entered.reason, client, 'select');
+      if (worked.status === 'rejected')
+        throw await releaseAfter(worked.reason, client, worked.reason instanceof Refusal ? null : 'select');
       client.release();
       return worked.value;
     },
