@@ -140,7 +140,9 @@ test('the gate keeps quick scans apart, says which failed, and sends those again
   const gate = await open(school.gate);
   await openModule(gate, 'Gate');
   await gate.getByTestId('latest-scan').click();
-  await gate.keyboard.type(`${classmate.studentNo}\n404\t${outsider.studentNo}\n`);
+  await gate.keyboard.type(`${classmate.studentNo}\n404`);
+  await gate.keyboard.press('Tab');
+  await gate.keyboard.type(`${outsider.studentNo}\n`);
   await expect(gate.getByRole('listitem')).toHaveText([
     /404Not saved · No student/,
     /Rey OcampoTime in/,

@@ -45,7 +45,7 @@ const typedTime = z
 export const markChange = z.object({
   studentId: id,
   status: optional(z.enum(statuses)).describe('With a time-in, the server works out present or late'),
-  lateMinutes: optional(wholeNumber(0, 720, 'badLateMinutes')).describe('For a late day with no time-in'),
+  lateMinutes: optional(wholeNumber(0, 24 * 60, 'badLateMinutes')).describe('For a late day with no time-in'),
   timeIn: optional(typedTime).describe('HH:MM. Seconds are dropped.'),
   timeOut: optional(typedTime),
   was: optional(mark).describe('The mark that the editor saw. The save is refused if it has changed since.'),

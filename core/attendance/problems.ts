@@ -1,7 +1,7 @@
 import type { Phrases } from '../common/phrases';
 
 export const attendanceProblems = {
-  badLateMinutes: ['Enter from 0 to 720 minutes', 'Maglagay ng 0 hanggang 720 minuto'],
+  badLateMinutes: ['Enter from 0 to 1,440 minutes', 'Maglagay ng 0 hanggang 1,440 minuto'],
   statusNeeded: ['Choose a status, or enter a time-in', 'Pumili ng katayuan, o ilagay ang oras ng pagpasok'],
   outBeforeIn: [
     'The time-out can’t be before the time-in',

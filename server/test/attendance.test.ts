@@ -73,7 +73,7 @@ describe('one student’s day', () => {
       ['timeOut', { timeIn: '08:00', timeOut: '07:59' }],
       ['timeIn', { status: 'absent', timeIn: '08:00' }],
       ['lateMinutes', { status: 'late', lateMinutes: '1o' }],
-      ['lateMinutes', { status: 'late', lateMinutes: 721 }],
+      ['lateMinutes', { status: 'late', lateMinutes: 1441 }],
       ['date', { status: 'present', date: november(31) }],
       ['date', { status: 'absent', date: november(28) }],
       ['date', { status: 'present', date: '2006-11-27' }],
@@ -212,6 +212,11 @@ describe('the gate', () => {
     expect(timesOf(attendance.days[0])).toEqual({ timeIn: '07:30', timeOut: '10:00' });
     expect(summaryOf(attendance).rate).toBeNull();
     expect((await scan('teacher')).body.code).toBe('unknownScan');
+  });
+
+  test('a late mark with no minutes takes those of the scan that the teacher saw', async () => {
+    await scan(student.studentNo, 2 * 3600);
+    expect((await mark({ status: 'late', seenScan: '08:00' })).body.lateMinutes).toBe(30);
   });
 
   test('a scan neither fails a save nor changes a mark, and an unseen one is followed up', async () => {

@@ -19,6 +19,11 @@ function runOfAbsences(yearStart: string, today: string) {
       (select day.date from ${schoolDays} and day.status <> 'absent' order by day.date desc limit 1), '-infinity')))`;
 }
 
+// The offset has these few found by their own index, and not by reading each student's year.
+const unseenScans = (yearStart: string) => sql<{ studentId: string; date: string; time: string }>`(
+  select student_id, date, last_scan as time from attendance_days
+  where status = 'absent' and last_scan is distinct from seen_scan and date >= ${yearStart} offset 0)`;
+
 export async function readFollowUps(call: Call) {
   const { db, today } = call;
   const [year] = await findYearOf(db, { date: today });
@@ -42,11 +47,9 @@ export async function readFollowUps(call: Call) {
       .orderBy('searchText')
       .execute(),
     students
-      .innerJoin('attendanceDays as day', 'day.studentId', 'stay.studentId')
-      .select(['day.date', sql<string>`day.last_scan`.as('time')])
-      .where(sql<boolean>`day.status = 'absent' and day.last_scan is distinct from day.seen_scan`)
-      .where('day.date', '>=', year.startsOn)
-      .orderBy('day.date', 'desc')
+      .innerJoin(unseenScans(year.startsOn).as('scan'), 'scan.studentId', 'stay.studentId')
+      .select(['scan.date', 'scan.time'])
+      .orderBy('scan.date', 'desc')
       .orderBy('searchText')
       .execute(),
   ]);

@@ -1,5 +1,5 @@
 import type { MarkAndScans, MarkChange } from '@talaan/core/attendance/api';
-import { isSameMark, markFor, noMark } from '@talaan/core/attendance/marks';
+import { arrivalAt, isSameMark, markFor, noMark } from '@talaan/core/attendance/marks';
 import type { ProblemCode } from '@talaan/core/problems';
 import { sql } from 'kysely';
 
@@ -34,7 +34,8 @@ export function judge(
   stored: MarkAndScans,
   { date, today, startTime }: { date: string; today: string; startTime: string },
 ) {
-  const mark = markFor(change, startTime);
+  const proposed = change.seenScan && stored.firstScan ? arrivalAt(stored.firstScan, startTime) : noMark;
+  const mark = markFor({ ...change, lateMinutes: change.lateMinutes ?? proposed.lateMinutes }, startTime);
   let problem: ProblemCode | undefined;
   if (date > today && mark.status && mark.status !== 'excused') problem = 'onlyExcusedAhead';
   // A save that is sent twice finds its own mark there.

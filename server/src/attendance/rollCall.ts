@@ -37,7 +37,7 @@ export async function readRollCall(call: Call, sectionId: string, date: string):
   if (!section) throw new Refusal(404, 'notFound');
   if (!section.covered) throw new Refusal(403, 'forbidden');
   if (year?.id !== section.yearId || !isMarkable(date, year, call.today))
-    throw Refusal.at('date', 'dayOutsideYear');
+    throw new Refusal(404, 'dayOutsideYear');
   return { ...section, date, ahead: date > call.today, rows };
 }
 

@@ -45,6 +45,7 @@ export function ScanInput({ onScan }: { onScan: (code: string) => void }) {
   function regainFocus() {
     setListening(false);
     if (!tabbedAway.current && !useDialog.getState().open && navigation.isFocused()) resume();
+    tabbedAway.current = false;
   }
 
   return (
