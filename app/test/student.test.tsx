@@ -22,6 +22,14 @@ test('the GPA card opens Grades', async () => {
   expect(screen.getByLabelText('below passing')).toBeOnTheScreen();
 });
 
+test('the attendance card opens the calendar, where a day shows its times', async () => {
+  startApp();
+  await submitSignIn();
+  await userEvent.press(await screen.findByText('89.5%'));
+  await userEvent.press(await screen.findByLabelText('Friday, November 20 · Late 30 min'));
+  expect(screen.getByText('8:00 AM')).toBeOnTheScreen();
+});
+
 describe('started again', () => {
   async function restartWith(trouble) {
     const services = startApp();
