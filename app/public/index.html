@@ -32,6 +32,23 @@
       div:has(> select:focus-visible) {
         outline: auto;
       }
+      #printed {
+        display: none;
+      }
+      @media print {
+        html:has(#printed) {
+          color-scheme: light !important;
+          background: none !important;
+        }
+        body:has(#printed) > * {
+          display: none !important;
+        }
+        body:has(#printed) > #printed {
+          display: block !important;
+          max-width: 130mm;
+          margin: auto;
+        }
+      }
     </style>
   </head>
   <body>

@@ -5,7 +5,6 @@ export const feeProblems = {
     'An amount is above 0 and at most ₱10,000,000',
     'Dapat higit sa 0 at hanggang ₱10,000,000 ang halaga',
   ],
-  badInstallmentCount: ['Use 1 to 36 installments', 'Gumamit ng 1 hanggang 36 na hulog'],
   installmentsDiffer: [
     'The installments must add up to this amount',
     'Dapat katumbas ng halagang ito ang kabuuan ng mga hulog',

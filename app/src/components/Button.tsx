@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 
 import { ApiError } from '../api/api';
+import { hasMouse } from '../platform/page';
 import { showToast } from '../stores/toast';
 import { radius, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -23,9 +24,14 @@ interface Props {
   busy?: boolean;
   disabled?: boolean;
   grow?: boolean;
+  /** At a computer, Enter then presses it. */
+  autoFocus?: boolean;
 }
 
-export function Button({ label, onPress, kind = 'main', icon, spokenLabel, busy, disabled, grow }: Props) {
+const focus = (button: View | null) => button?.focus();
+
+export function Button(props: Props) {
+  const { label, onPress, kind = 'main', icon, spokenLabel, busy, disabled, grow, autoFocus } = props;
   const theme = useTheme();
   const [running, setRunning] = useState(false);
   const waiting = running || !!busy;
@@ -47,6 +53,7 @@ export function Button({ label, onPress, kind = 'main', icon, spokenLabel, busy,
 
   return (
     <Touchable
+      ref={autoFocus && hasMouse ? focus : undefined}
       aria-label={spokenLabel ?? label}
       aria-busy={waiting}
       disabled={disabled}

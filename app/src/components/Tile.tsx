@@ -1,8 +1,8 @@
-import { Children, type ReactNode } from 'react';
+import { Children, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
-import { READABLE_WIDTH, spacing } from '../theme/tokens';
+import { READABLE_WIDTH, spacing, typography } from '../theme/tokens';
 import { useCardStyles } from './Card';
 import { IconSquare } from './Icon';
 import { Row } from './Row';
@@ -19,6 +19,25 @@ interface Props {
   onPress: () => void;
 }
 
+/** How wide a bold digit is, for its font size. */
+const DIGIT_WIDTH = 0.66;
+
+/** Shrinks on a narrow phone, since an amount that breaks in two reads as another. */
+function Figure({ value }: { value: string }) {
+  const [room, setRoom] = useState(0);
+  const longest = Math.max(...value.split(' ').map((word) => word.length));
+  const fitting = room / (longest * DIGIT_WIDTH * useWindowDimensions().fontScale);
+  return (
+    <Text
+      variant="figure"
+      style={room > 0 && { fontSize: Math.min(fitting, typography.figure.fontSize) }}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+    >
+      {value}
+    </Text>
+  );
+}
+
 export function Tile({ icon, tone, title, value, caption, onPress }: Props) {
   return (
     <Touchable onPress={onPress} style={[useCardStyles().card, styles.tile, !!value && styles.withValue]}>
@@ -27,7 +46,7 @@ export function Tile({ icon, tone, title, value, caption, onPress }: Props) {
         {!!value && <Text variant="strong">{title}</Text>}
       </Row>
       <View style={styles.words}>
-        <Text variant={value ? 'figure' : 'strong'}>{value ?? title}</Text>
+        {value ? <Figure value={value} /> : <Text variant="strong">{title}</Text>}
         <Text variant="caption">{caption}</Text>
       </View>
     </Touchable>

@@ -1,3 +1,4 @@
+import type { SchoolYear } from '@talaan/core/school/api';
 import { placementName } from '@talaan/core/school/levels';
 
 import { useSettings } from '../stores/settings';
@@ -9,6 +10,11 @@ export function useYear() {
   const selectedId = useSettings((settings) => settings.selectedYearId);
   const year = years.find(({ id }) => id === selectedId) ?? years.find(({ active }) => active);
   return { year, yearId: year?.id };
+}
+
+/** Choosing the active year goes back to following the school's. */
+export function chooseYear({ id, active }: SchoolYear): void {
+  useSettings.setState({ selectedYearId: active ? null : id });
 }
 
 /** The signed-in student's grade level and section in that year. */

@@ -16,6 +16,8 @@ async function namesOf(db: Db, ids: unknown[]): Promise<Record<string, string>> 
       union all select id, name from subjects
       union all select id, name from sections
       union all select id, label from school_years
+      union all select id, number from invoices
+      union all select id, receipt_no from payments
     ) as named where id = any (${ids})`.execute(db);
   return Object.fromEntries(rows.map((row) => [row.id, row.name]));
 }

@@ -15,7 +15,7 @@ export interface FieldProps {
   optional?: boolean;
 }
 
-function useOwnForm() {
+export function useOwnForm() {
   const form = use(FormContext);
   if (!form) throw new Error('A field is used outside a form');
   return form;

@@ -4,8 +4,8 @@ export const common = {
   add: ['Add', 'Magdagdag'],
   back: ['Back', 'Bumalik'],
   browserNeededMessage: [
-    'Files are saved and picked in a browser. Open this address on a phone or computer, and sign in there.',
-    'Sa browser nagse-save at pumipili ng file. Buksan ang address na ito sa phone o computer, at doon mag-sign in.',
+    'Files are saved, picked and printed in a browser. Open this address on a phone or computer, and sign in there.',
+    'Sa browser nagse-save, pumipili at nagpi-print ng file. Buksan ang address na ito sa phone o computer, at doon mag-sign in.',
   ],
   browserNeededTitle: ['Open Talaan in a browser', 'Buksan ang Talaan sa browser'],
   cancel: ['Cancel', 'Kanselahin'],

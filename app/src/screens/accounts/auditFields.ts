@@ -5,6 +5,7 @@ import type { Enrollment, Student } from '@talaan/core/students/api';
 import { t, type ParseKeys } from 'i18next';
 
 import { attendanceAuditFields } from '../attendance/auditFields';
+import { feeAuditFields } from '../fees/auditFields';
 import { guidanceAuditFields } from '../guidance/auditFields';
 import { healthAuditFields } from '../health/auditFields';
 import { libraryAuditFields } from '../library/auditFields';
@@ -18,6 +19,7 @@ export type AuditFields = Record<string, Record<string, AuditField>>;
 
 export const auditFields: AuditFields = {
   ...attendanceAuditFields,
+  ...feeAuditFields,
   ...guidanceAuditFields,
   ...healthAuditFields,
   ...libraryAuditFields,

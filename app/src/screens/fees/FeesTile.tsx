@@ -1,20 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
+import type { FeesGlance } from '@talaan/core/fees/api';
+import { formatPesos } from '@talaan/core/fees/words';
 import { useTranslation } from 'react-i18next';
 
 import { NO_VALUE } from '../../components/Facts';
 import { Tile } from '../../components/Tile';
+import { useFormat } from '../../hooks/useFormat';
+import { OtherYears } from './account/OtherYears';
 
-export function FeesTile() {
-  const { t } = useTranslation();
+function useOpenFees() {
   const navigation = useNavigation();
+  return () => navigation.navigate('Tabs', { screen: 'Fees' });
+}
+
+export function FeesTile({ glance: { balance, invoiced, overdue, nextDue } }: { glance: FeesGlance }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isEmpty = invoiced === 0 && balance === 0;
+
+  function caption() {
+    if (overdue > 0) return t('fees.overdueBy', { amount: formatPesos(overdue) });
+    if (nextDue) return t('fees.nextDue', { date: format.day(nextDue.dueDate) });
+    return t(isEmpty ? 'fees.noneYet' : 'fees.nothingToPay');
+  }
   return (
     <Tile
       icon="wallet"
-      tone="info"
-      title={t('fees.title')}
-      value={NO_VALUE}
-      caption={t('fees.noneYet')}
-      onPress={() => navigation.navigate('Tabs', { screen: 'Fees' })}
+      tone={overdue > 0 ? 'danger' : 'info'}
+      title={t(balance < 0 ? 'fees.credit' : 'fees.balance')}
+      value={isEmpty ? NO_VALUE : formatPesos(Math.abs(balance))}
+      caption={caption()}
+      onPress={useOpenFees()}
     />
   );
+}
+
+export function FeesOfOtherYears({ glance }: { glance: FeesGlance }) {
+  return <OtherYears glance={glance} onView={useOpenFees()} />;
 }

@@ -13,7 +13,7 @@ import { useOwnPlacement, useYear } from '../../hooks/useYear';
 import { AccountNotices } from '../accounts/AccountNotices';
 import { LatestAnnouncements } from '../announcements/LatestAnnouncements';
 import { AttendanceTile } from '../attendance/AttendanceTile';
-import { FeesTile } from '../fees/FeesTile';
+import { FeesOfOtherYears, FeesTile } from '../fees/FeesTile';
 import { GradesTile } from '../grades/GradesTile';
 import { LibraryTile } from '../library/LibraryTile';
 import { useGreeting } from './useGreeting';
@@ -40,9 +40,10 @@ export function DashboardScreen() {
           <TileGrid>
             <GradesTile glance={dashboard.grades} />
             <AttendanceTile glance={dashboard.attendance} />
-            <FeesTile />
+            <FeesTile glance={dashboard.fees} />
             <LibraryTile glance={dashboard.library} />
           </TileGrid>
+          <FeesOfOtherYears glance={dashboard.fees} />
           <LatestAnnouncements />
         </>
       )}

@@ -1,0 +1,58 @@
+import { formatPesos } from '@talaan/core/fees/words';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, type ChipProps } from '../../components/Chip';
+import { Text } from '../../components/Text';
+import type { Tone } from '../../theme/colors';
+import { spacing } from '../../theme/tokens';
+
+/** The figure that a card leads with. */
+export function LeadFigure({ label, figure, tone }: { label: string; figure: string; tone?: Tone }) {
+  return (
+    <View accessible>
+      <Text variant="label">{label}</Text>
+      <Text variant="display" tone={tone} maxFontSizeMultiplier={1.2}>
+        {figure}
+      </Text>
+    </View>
+  );
+}
+
+interface LineProps {
+  label: string;
+  amount: number;
+  tone?: Tone;
+  strong?: boolean;
+}
+
+export function AmountLine({ label, amount, tone, strong }: LineProps) {
+  return (
+    <View accessible style={styles.line}>
+      <Text variant={strong ? 'strong' : 'caption'} tone={tone} style={styles.label}>
+        {label}
+      </Text>
+      <Text variant={strong ? 'strong' : 'body'} tone={tone} style={styles.digits}>
+        {formatPesos(amount)}
+      </Text>
+    </View>
+  );
+}
+
+/** The end of a list's row. */
+export function RowAmount({ amount, chip }: { amount: number; chip?: ChipProps }) {
+  return (
+    <View style={styles.end}>
+      <Text variant="strong" style={styles.digits}>
+        {formatPesos(amount)}
+      </Text>
+      {chip && <Chip {...chip} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+  digits: { fontVariant: ['tabular-nums'] },
+  end: { alignItems: 'flex-end', gap: spacing.xs, marginLeft: 'auto' },
+});
