@@ -7,6 +7,7 @@ import { gradeProblems } from './grades/problems';
 import { guidanceProblems } from './guidance/problems';
 import { healthProblems } from './health/problems';
 import { libraryProblems } from './library/problems';
+import { printingProblems } from './printing/problems';
 import { schoolProblems } from './school/problems';
 import { studentProblems } from './students/problems';
 
@@ -21,6 +22,7 @@ export const problems = {
   ...guidanceProblems,
   ...healthProblems,
   ...libraryProblems,
+  ...printingProblems,
   ...schoolProblems,
   ...studentProblems,
 };

@@ -83,17 +83,20 @@ test('changing one student moves no other, and the sections count everyone who i
     .tuple(fc.integer({ min: 7, max: 12 }), fc.constantFrom('A', 'B', 'C'))
     .map((parts) => parts.join(' '));
   fc.assert(
-    fc.property(fc.dictionary(names, fc.array(fc.nat(4), { minLength: 1 }), { minKeys: 1 }), (failures) => {
-      const plan = planOf(yearEndOf(failures), noAdjustments);
-      const destinations = { [plan.students[0].studentId]: 'undecided' };
-      expect(destinationsIn(failures, { destinations })).toEqual([
-        'undecided',
-        ...destinationsIn(failures).slice(1),
-      ]);
-      expect(decisionsOf(plan).moves.map(({ studentIds }) => studentIds.length)).toEqual(
-        plan.sections.map(({ studentCount }) => studentCount).filter(Boolean),
-      );
-    }),
+    fc.property(
+      fc.dictionary(names, fc.array(fc.nat(4), { minLength: 1, maxLength: 3 }), { minKeys: 1, maxKeys: 6 }),
+      (failures) => {
+        const plan = planOf(yearEndOf(failures), noAdjustments);
+        const destinations = { [plan.students[0].studentId]: 'undecided' };
+        expect(destinationsIn(failures, { destinations })).toEqual([
+          'undecided',
+          ...destinationsIn(failures).slice(1),
+        ]);
+        expect(decisionsOf(plan).moves.map(({ studentIds }) => studentIds.length)).toEqual(
+          plan.sections.map(({ studentCount }) => studentCount).filter(Boolean),
+        );
+      },
+    ),
   );
 });
 

@@ -10,6 +10,7 @@ import { healthArea } from './health/routes';
 import type { Area } from './http/route';
 import { libraryArea } from './library/routes';
 import { notificationsArea } from './notifications/routes';
+import { nextYearArea } from './nextYear/routes';
 import { printingArea } from './printing/routes';
 import { schoolArea } from './school/routes';
 import { studentsArea } from './students/routes';
@@ -26,6 +27,7 @@ export const areas: Record<string, Area> = {
   health: healthArea,
   library: libraryArea,
   notifications: notificationsArea,
+  nextYear: nextYearArea,
   printing: printingArea,
   school: schoolArea,
   students: studentsArea,

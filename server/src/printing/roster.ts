@@ -1,10 +1,9 @@
 import { levelName, placementName } from '@talaan/core/school/levels';
 
 import type { PlannedFile } from '../http/fileRoute';
-import { Refusal } from '../http/refusal';
 import type { Call } from '../http/route';
 import { nameColumns, rosterOrder } from '../students/queries';
-import { sectionInReach } from './sections';
+import { sectionInReach, yearInReach } from './sections';
 import { spreadsheet } from './spreadsheet';
 import { wordsIn } from './words';
 
@@ -39,15 +38,6 @@ function readRoster({ db }: Call, yearId: string, sectionId?: string) {
     .orderBy('sections.name')
     .orderBy(rosterOrder)
     .execute();
-}
-
-function yearInReach({ db, reach, yearId }: Call) {
-  if (reach !== 'school') throw new Refusal(403, 'forbidden');
-  return db
-    .selectFrom('schoolYears')
-    .select(['id as yearId', 'label as yearLabel'])
-    .where('id', '=', yearId)
-    .executeTakeFirstOrThrow();
 }
 
 export async function planRoster(call: Call, sectionId?: string): Promise<PlannedFile> {

@@ -2,12 +2,14 @@ import type { Column, Sheet, Value } from '../files/workbook';
 import type { PlannedFile } from '../http/fileRoute';
 import { inWorker } from '../workers';
 
+export type ColumnOf<Item> = Column & { value: (record: Item) => Value };
+
 interface Table<Item> extends Pick<Sheet, 'totals'> {
   title: string;
   /** Whose records, and of when. With the title, it heads the sheet and names the file. */
   about: string[];
   records: Item[];
-  columns: (Column & { value(record: Item): Value })[];
+  columns: ColumnOf<NoInfer<Item>>[];
 }
 
 /** An .xlsx file with a row for each record. */

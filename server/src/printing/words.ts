@@ -1,4 +1,5 @@
 import { say, type Language, type Phrases, type PhraseValues } from '@talaan/core/common/phrases';
+import { feeWords } from '@talaan/core/fees/words';
 
 const words = {
   address: ['Address', 'Tirahan'],
@@ -25,9 +26,104 @@ const words = {
   studentNo: ['Student ID', 'Student ID'],
   suffix: ['Suffix', 'Suffix'],
   transferred: ['Transferred', 'Lumipat'],
+
+  adviser: ['Adviser', 'Tagapayo'],
+  name: ['Name', 'Pangalan'],
+  placement: ['Grade and section', 'Baitang at seksyon'],
+  remarks: ['Remarks', 'Puna'],
+  schoolHead: ['School head', 'Punong-guro'],
+  schoolYear: ['School year', 'Taong panuruan'],
+  total: ['Total', 'Kabuuan'],
+
+  age: ['Age at the year’s start', 'Edad sa simula ng taon'],
+  average: ['General average', 'Pangkalahatang marka'],
+  averageSoFar: ['General average so far', 'Pangkalahatang marka sa ngayon'],
+  classSheet: ['Class sheet', 'Talaan ng marka'],
+  failed: ['Failed', 'Bagsak'],
+  final: ['Final grade', 'Pinal na marka'],
+  guardianSignature: ['Parent’s or guardian’s signature', 'Lagda ng magulang o tagapag-alaga'],
+  incomplete: ['Incomplete', 'Kulang pa'],
+  learningArea: ['Learning area', 'Asignatura'],
+  notLocked: ['Not locked yet', 'Hindi pa naka-lock'],
+  passed: ['Passed', 'Pasado'],
+  progress: ['Learning progress and achievement', 'Pag-unlad at nakamit sa pag-aaral'],
+  reportCard: ['Report card', 'Report card'],
+  reportCardTitle: ['Learner’s Progress Report Card (SF9)', 'Ulat ng Pag-unlad ng Mag-aaral (SF9)'],
+  scale: [
+    '90–100 Outstanding · 85–89 Very satisfactory · 80–84 Satisfactory · 75–79 Fairly satisfactory · Below 75 Did not meet expectations',
+    '90–100 Natatangi · 85–89 Lubhang kasiya-siya · 80–84 Kasiya-siya · 75–79 Bahagyang kasiya-siya · Mababa sa 75 Hindi naabot ang inaasahan',
+  ],
+
+  absent: ['Absent', 'Liban'],
+  attendance: ['Attendance', 'Pagpasok'],
+  certified: [
+    'I certify that this is a true and correct report.',
+    'Pinatutunayan kong totoo at wasto ang ulat na ito.',
+  ],
+  classDays: ['Days of classes: {{count}}', 'Mga araw ng klase: {{count}}'],
+  dailyAverage: ['Average daily attendance', 'Karaniwang pumapasok bawat araw'],
+  everyone: ['Combined', 'Lahat'],
+  excused: ['Excused', 'May paalam'],
+  joined: ['Joined', 'Nadagdag'],
+  late: ['Late', 'Huli'],
+  longAbsent: ['Absent 5 days in a row', 'Liban nang 5 sunod-sunod na araw'],
+  monthFormCodes: [
+    'Blank: present · L: late · X: absent · E: excused · –: not marked, or not in the section · Shaded: no class or no roll call',
+    'Blangko: pumasok · L: huli · X: liban · E: may paalam · –: walang marka, o wala sa seksyon · May kulay: walang klase o roll call',
+  ],
+  monthFormTitle: [
+    'School Form 2 (SF2) Daily Attendance Report of Learners',
+    'School Form 2 (SF2) Arawang Ulat ng Pagpasok ng mga Mag-aaral',
+  ],
+  movedSection: ['Left for another section', 'Lumipat ng seksyon'],
+  present: ['Present', 'Pumasok'],
+  rate: ['Attendance rate', 'Porsiyento ng pagpasok'],
+  registered: ['Registered at the end of the month', 'Nakatala sa katapusan ng buwan'],
+  schoolDays: ['School days', 'Araw ng klase'],
+  sexUnknown: ['Sex not on record', 'Walang nakatalang kasarian'],
+  totalPerDay: ['{{who}}: total per day', '{{who}}: kabuuan bawat araw'],
+
+  ...feeWords,
+  adjustments: ['Subsidies and discounts', 'Mga subsidiya at diskuwento'],
+  allYears: ['Balance for all years', 'Balanse sa lahat ng taon'],
+  amount: ['Amount', 'Halaga'],
+  arrears: ['Arrears', 'Mga atraso'],
+  asOf: ['As of {{date}}', 'Hanggang {{date}}'],
+  cashier: ['Cashier', 'Kahero'],
+  collections: ['Collections', 'Mga koleksyon'],
+  creditIn: ['Credit brought into this year', 'Sobrang bayad na inilipat sa taong ito'],
+  creditOut: ['Credit moved to another year', 'Sobrang bayad na inilipat sa ibang taon'],
+  date: ['Date', 'Petsa'],
+  description: ['Description', 'Paglalarawan'],
+  earlierYears: ['From earlier years', 'Mula sa nakaraang taon'],
+  forThisYear: ['For this year', 'Para sa taong ito'],
+  invoiceNo: ['Invoice no.', 'Blg. ng invoice'],
+  invoices: ['Invoices', 'Mga invoice'],
+  kind: ['Kind', 'Uri'],
+  left: ['Left to pay', 'Babayaran pa'],
+  method: ['Method', 'Paraan'],
+  notAReceipt: [
+    'Pay at the school cashier. This statement is not an official receipt.',
+    'Magbayad sa kahero ng paaralan. Hindi ito opisyal na resibo.',
+  ],
+  notes: ['Promissory notes', 'Mga promissory note'],
+  ofWhichDue: ['Of this, due on {{date}}', 'Bahaging dapat bayaran sa {{date}}'],
+  ofWhichOverdue: ['Of this, overdue', 'Bahaging lampas na sa takda'],
+  overdueSince: ['Overdue since', 'Atrasado mula'],
+  payments: ['Payments', 'Mga bayad'],
+  receiptNo: ['Receipt no.', 'Blg. ng resibo'],
+  receiptTotal: ['On the receipt', 'Nasa resibo'],
+  reference: ['Reference', 'Reference'],
+  schedule: ['Due dates', 'Mga takdang bayad'],
+  statement: ['Statement of account', 'Talaan ng bayarin'],
+  summary: ['Summary', 'Buod'],
+  voided: ['Voided', 'Pinawalang-bisa'],
+  yearBalance: ['Balance for the year', 'Balanse sa taong ito'],
 } satisfies Phrases;
+
+export type Word = keyof typeof words;
 
 /** The words of the printed forms, in one language. */
 export function wordsIn(language: Language) {
-  return (word: keyof typeof words, values?: PhraseValues) => say(words[word], language, values);
+  return (word: Word, values?: PhraseValues) => say(words[word], language, values);
 }
