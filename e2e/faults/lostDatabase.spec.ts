@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { authApi } from '@talaan/core/accounts/api';
+import { announcementsApi } from '@talaan/core/announcements/api';
 import { gradesApi } from '@talaan/core/grades/api';
 import { subjectsApi } from '@talaan/core/school/api';
 
+import { openStream } from '../../dev/server/eventStream';
 import { blockWrites } from '../../server/test/support/blockWrites';
 import { emptySchool } from '../../server/test/support/school';
 import { cableTo } from './support/cable';
@@ -52,4 +54,30 @@ test('without its database the server answers 503, and it recovers with no resta
   await server.anonymous.call(authApi.requestReset, student.credentials);
   await expect.poll(() => mail.mails).toHaveLength(1);
   expect(server.log.join()).not.toMatch(/Science|nina@|"status":500/);
+});
+
+test('an open stream hears what was posted while its server was cut off, and what follows', async ({
+  site,
+}) => {
+  const cable = await cableTo(site.url);
+  const [cutOff, other] = await Promise.all([site.start({ DATABASE_URL: cable.url }), site.start()]);
+  const { admin, addStudent } = await site.addSchool(other, emptySchool);
+  const student = await addStudent('Niña', 'Dela Cruz');
+  const stream = await openStream(cutOff.origin, student);
+  const post = (title) => admin.call(announcementsApi.create, { title, body: 'No classes.' });
+  const titlesHeard = () => stream.heard.map(({ title }) => title);
+  await post('Before');
+  await expect.poll(titlesHeard).toEqual(['Before']);
+
+  cable.cut();
+  await post('During');
+  expect((await openStream(cutOff.origin, student)).status).toBe(503);
+
+  cable.mend();
+  await expect.poll(titlesHeard).toEqual(['Before', 'During']);
+  await post('After');
+  await expect.poll(titlesHeard).toEqual(['Before', 'During', 'After']);
+
+  cable.cut();
+  expect(await cutOff.stop()).toBe(0);
 });

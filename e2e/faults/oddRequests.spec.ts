@@ -1,15 +1,12 @@
-import { readdir } from 'node:fs/promises';
+import { requestOf } from '@talaan/core/api/endpoint';
 
+import { access, endpointOf } from '../../server/test/support/access';
 import { changed, oddChanges } from './support/oddValues';
 import { expect, test } from './support/test';
 
-/** The access test's table, which has a valid request and its sender for every route that needs a token. */
-async function readAccessTable() {
-  const folder = new URL('../../server/test/access/', import.meta.url);
-  const files = await Promise.all((await readdir(folder)).map((file) => import(folder + file)));
-  return Object.assign({}, ...files.map((file) => file.default));
-}
+const EVENT_STREAM = 'text/event-stream';
 
+/** Every other route takes a valid request, and who may send it, from the access table. */
 const publicRule = {
   may: ['outsider'],
   sends: ({ outsider }) => ({ ...outsider.credentials, code: 'AAAAA-AAAAA' }),
@@ -24,7 +21,6 @@ function inputSchemaOf({ parameters = [], requestBody }) {
 test('no request made from the OpenAPI document gives a 500', async ({ site, mail }) => {
   test.slow();
   const server = await site.start({ SMTP_URL: mail.url });
-  const access = await readAccessTable();
   const { paths } = await (await fetch(`${server.origin}/api/v1/openapi.json`)).json();
   // Reads go last, to meet the odd records that the writes leave.
   const operations = Object.entries(paths)
@@ -37,13 +33,23 @@ test('no request made from the OpenAPI document gives a 500', async ({ site, mai
     )
     .sort((one, other) => (one.method === 'GET') - (other.method === 'GET'));
 
+  async function subscribe({ token }, endpoint, sent) {
+    const headers = { accept: EVENT_STREAM, authorization: `Bearer ${token}` };
+    const response = await fetch(server.origin + requestOf(endpoint, sent).url, { headers });
+    await response.body.cancel();
+    return response;
+  }
+
   let school = await site.addSchool(server);
   const faults = [];
 
   for (const { method, path, ...operation } of operations) {
     const route = `${method} ${path}`;
     const rule = access[route] === 'public' ? publicRule : access[route];
-    const endpoint = { method, path: path.replace(/{(\w+)}/g, ':$1') };
+    const endpoint = endpointOf(route);
+    const send = JSON.stringify(operation).includes(EVENT_STREAM)
+      ? subscribe
+      : (who, ...call) => who.send(...call);
 
     async function validRequest() {
       const sender = school[rule.may[0]];
@@ -64,7 +70,7 @@ test('no request made from the OpenAPI document gives a 500', async ({ site, mai
     for (const change of [unchanged, ...oddChanges(inputSchemaOf(operation), sent, ids)]) {
       const inAddress = operation.parameters?.some(({ name }) => name === change.path[0]);
       if (inAddress && !String(change.value).isWellFormed()) continue;
-      const { status } = await who.send(endpoint, changed(sent, change));
+      const { status } = await send(who, endpoint, changed(sent, change));
       statuses.add(status);
       if (status >= 500) faults.push(`${route} gave ${status} for ${JSON.stringify(change).slice(0, 100)}`);
       if (status === 200 && method !== 'GET') ({ who, sent } = await nextRequest());

@@ -1,12 +1,14 @@
 import { readdir } from 'node:fs/promises';
 
 import { authApi } from '@talaan/core/accounts/api';
+import { announcementsApi } from '@talaan/core/announcements/api';
 
+import { openStream } from '../../dev/server/eventStream';
 import { emptySchool } from '../../server/test/support/school';
 import { databaseUsers, expect, on, test } from './support/test';
 
 for (const user of databaseUsers) {
-  test(`two processes start together as ${user}, and share sessions, throttles and jobs`, async ({
+  test(`two processes start together as ${user}, and share news, sessions, throttles and jobs`, async ({
     newSite,
     mail,
   }) => {
@@ -18,9 +20,13 @@ for (const user of databaseUsers) {
 
     const school = await site.addSchool(one, emptySchool);
     const student = await school.addStudent('Niña', 'Dela Cruz', { email: 'nina@example.com' });
-    expect((await on(other, student).send(authApi.me)).status).toBe(200);
+    const stream = await openStream(other.origin, student);
+    await school.admin.call(announcementsApi.create, { title: 'No classes', body: 'Signal No. 2 is up.' });
+    await expect.poll(() => stream.heard).toMatchObject([{ title: 'No classes' }]);
+
     await on(one, student).call(authApi.signOut);
     expect((await on(other, student).send(authApi.me)).status).toBe(401);
+    await expect.poll(() => stream.closed).toBe(true);
 
     const inTurns = async (count, endpoint, sent) => {
       const statuses = [];

@@ -7,6 +7,7 @@ import { promisify } from 'node:util';
 import { authApi } from '@talaan/core/accounts/api';
 import { subjectsApi } from '@talaan/core/school/api';
 
+import { openStream } from '../../dev/server/eventStream';
 import { blockWrites } from '../../server/test/support/blockWrites';
 import { emptySchool } from '../../server/test/support/school';
 import { cableTo } from './support/cable';
@@ -70,7 +71,8 @@ test('a failed upgrade changes nothing, and an old version refuses an upgraded d
 
 test('SIGTERM takes no more connections, lets a save finish, and then ends by itself', async ({ site }) => {
   const server = await site.start();
-  const { admin } = await site.addSchool(server, emptySchool);
+  const { admin, addStudent } = await site.addSchool(server, emptySchool);
+  const stream = await openStream(server.origin, await addStudent('Niña', 'Dela Cruz'));
   const block = await blockWrites(site.url, 'subjects');
   const saving = admin.call(subjectsApi.create, { code: 'SCI', name: 'Science' });
   await expect.poll(block.waiting).toHaveLength(1);
@@ -79,6 +81,7 @@ test('SIGTERM takes no more connections, lets a save finish, and then ends by it
   await expect
     .poll(() => fetch(`${server.origin}/healthz`).catch(({ cause }) => cause.code))
     .toBe('ECONNREFUSED');
+  await expect.poll(() => stream).toMatchObject({ status: 200, closed: true });
   // A terminal and npm each pass a signal on.
   void server.stop('SIGTERM');
   await block.release();
