@@ -1,7 +1,7 @@
 import { sumOf } from '@talaan/core/common/numbers';
 import type { Arrears, Collections, OpenNote, Takings } from '@talaan/core/fees/api';
 import { settle, timingOf } from '@talaan/core/fees/rules';
-import { sql, type Expression } from 'kysely';
+import type { Expression } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Db, Row } from '../db/tables';
