@@ -18,6 +18,7 @@ import { health } from './locales/health';
 import { home } from './locales/home';
 import { library } from './locales/library';
 import { nextYear } from './locales/nextYear';
+import { printing } from './locales/printing';
 import { school } from './locales/school';
 import { students } from './locales/students';
 
@@ -34,6 +35,7 @@ export const phrases = {
   home,
   library,
   nextYear,
+  printing,
   school,
   students,
 };

@@ -1,6 +1,7 @@
 import { sectionsApi } from '@talaan/core/school/api';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { mapRead, useRead } from '../../hooks/useRead';
@@ -25,10 +26,12 @@ interface Props {
   subtitle?: string;
   onOpen: (studentId: string) => void;
   actions?: ReactNode;
+  /** Stands beside the choice of section, and gets the chosen one. */
+  SectionAction?: ComponentType<{ sectionId?: string }>;
 }
 
 /** The editor's first step. */
-export function FindStudentScreen({ title, subtitle, onOpen, actions }: Props) {
+export function FindStudentScreen({ title, subtitle, onOpen, actions, SectionAction }: Props) {
   const { t } = useTranslation();
   const sections = useSectionOptions(useYear().yearId).data ?? [];
   const [chosenSection, setSection] = useState('');
@@ -39,13 +42,16 @@ export function FindStudentScreen({ title, subtitle, onOpen, actions }: Props) {
     <>
       <StudentSearchBox search={search} />
       <Row align="spread">
-        <Select
-          pill="accent"
-          label={t('school.section')}
-          options={[{ value: '', label: t('students.allSections') }, ...sections]}
-          value={sectionId ?? ''}
-          onChange={setSection}
-        />
+        <Row style={styles.ofSection}>
+          <Select
+            pill="accent"
+            label={t('school.section')}
+            options={[{ value: '', label: t('students.allSections') }, ...sections]}
+            value={sectionId ?? ''}
+            onChange={setSection}
+          />
+          {SectionAction && <SectionAction sectionId={sectionId} />}
+        </Row>
         {actions}
       </Row>
     </>
@@ -56,3 +62,5 @@ export function FindStudentScreen({ title, subtitle, onOpen, actions }: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ ofSection: { flexShrink: 1 } });

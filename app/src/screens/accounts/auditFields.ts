@@ -42,6 +42,7 @@ export const auditFields: AuditFields = {
     active: 'school.active',
     startsOn: 'school.startsOn',
     endsOn: 'school.endsOn',
+    rolledOver: 'nextYear.rolledOver',
     quarterCount: 'school.periods',
     finalDecimals: [
       'school.rounding',

@@ -21,6 +21,7 @@ const links = [
   { route: 'AttendanceSearch', icon: 'search', label: 'grades.findStudent' },
   { route: 'FollowUps', icon: 'user-clock', label: 'attendance.followUps' },
   { route: 'NoClassDayList', icon: 'calendar-times', label: 'attendance.noClassDays' },
+  { route: 'MonthForm', icon: 'file-excel', label: 'printing.monthForm' },
 ] as const;
 
 function SectionRolls({ date, sections }: { date: string; sections: RollProgress[] }) {

@@ -1,4 +1,5 @@
 import type { AppArea } from '../../navigation/area';
+import { MonthFormScreen } from '../printing/MonthFormScreen';
 import { AttendanceFormScreen } from './AttendanceFormScreen';
 import { AttendanceSearchScreen } from './AttendanceSearchScreen';
 import { FollowUpsScreen } from './FollowUpsScreen';
@@ -14,6 +15,7 @@ export type AttendanceRoutes = {
   RollCallList: undefined;
   RollCall: { sectionId: string; date?: string };
   FollowUps: undefined;
+  MonthForm: undefined;
   AttendanceSearch: undefined;
   StudentAttendance: { studentId: string };
   AttendanceForm: { studentId: string; date?: string };
@@ -29,6 +31,7 @@ export const attendanceArea: AppArea<AttendanceRoutes> = {
     RollCallList: { component: RollCallListScreen, path: 'attendance', needs },
     RollCall: { component: RollCallScreen, path: 'attendance/sections/:sectionId/:date?', needs },
     FollowUps: { component: FollowUpsScreen, path: 'attendance/follow-ups', needs },
+    MonthForm: { component: MonthFormScreen, path: 'attendance/monthly', needs },
     AttendanceSearch: { component: AttendanceSearchScreen, path: 'attendance/students', needs },
     StudentAttendance: { component: StudentAttendanceScreen, path: 'students/:studentId/attendance', needs },
     AttendanceForm: {

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/frame/Screen';
+import { Row } from '../../components/Row';
 import { mapRead } from '../../hooks/useRead';
+import { StatementButton } from '../printing/StatementButton';
 import { BalanceCard } from './account/BalanceCard';
 import { useFeeItems, type FeeList } from './account/feeItems';
 import { FeeItemList, FeeListChoices } from './account/FeeLists';
@@ -41,6 +43,9 @@ export function FeesScreen() {
           ) : (
             <EmptyState icon="receipt" title={t(`fees.none_${list}`)} />
           )}
+          <Row align="end">
+            <StatementButton />
+          </Row>
         </>
       )}
     </Screen>

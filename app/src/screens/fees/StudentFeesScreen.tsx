@@ -9,6 +9,7 @@ import { StudentScreen } from '../../components/editor/StudentScreen';
 import { Row } from '../../components/Row';
 import { useMay } from '../../hooks/useSession';
 import { useYear } from '../../hooks/useYear';
+import { StatementButton } from '../printing/StatementButton';
 import { BalanceCard } from './account/BalanceCard';
 import { useFeeItems, type FeeList } from './account/feeItems';
 import { FeeListChoices, rowOfItem } from './account/FeeLists';
@@ -47,24 +48,27 @@ export function StudentFeesScreen({ studentId }: { studentId: string }) {
         <>
           <OtherYears glance={account} />
           <BalanceCard account={account} />
-          {editing && (
-            <Row>
-              <Button
-                autoFocus
-                icon="cash-register"
-                label={t('fees.takePayment')}
-                onPress={() => navigation.navigate('PaymentForm', editing)}
-              />
-              {account.balance < 0 && (
+          <Row>
+            {editing && (
+              <>
                 <Button
-                  kind="soft"
-                  icon="exchange-alt"
-                  label={t('fees.moveCredit')}
-                  onPress={() => navigation.navigate('CreditMoveForm', editing)}
+                  autoFocus
+                  icon="cash-register"
+                  label={t('fees.takePayment')}
+                  onPress={() => navigation.navigate('PaymentForm', editing)}
                 />
-              )}
-            </Row>
-          )}
+                {account.balance < 0 && (
+                  <Button
+                    kind="soft"
+                    icon="exchange-alt"
+                    label={t('fees.moveCredit')}
+                    onPress={() => navigation.navigate('CreditMoveForm', editing)}
+                  />
+                )}
+              </>
+            )}
+            <StatementButton studentId={studentId} />
+          </Row>
           <FeeListChoices chosen={list} onChoose={setList} />
           <RecordList
             title={t(`fees.${list}`)}

@@ -17,6 +17,7 @@ import { Section } from '../../components/Section';
 import { dotted, useFormat } from '../../hooks/useFormat';
 import { useRead } from '../../hooks/useRead';
 import { useYear } from '../../hooks/useYear';
+import { SectionCardsButton } from '../printing/ReportCardButtons';
 import { quarterChip } from './quarterChip';
 import { QuarterChoices } from './QuarterChoices';
 
@@ -58,8 +59,8 @@ function ClassesByQuarter({ classes, scheme }: { classes: ClassProgress[]; schem
         checked={onlyOpen}
         onChange={setOnlyOpen}
       />
-      {[...new Set(shown.map(({ section }) => section))].map((section) => (
-        <Section key={section} title={section}>
+      {[...new Map(shown.map((taught) => [taught.section, taught]))].map(([section, placement]) => (
+        <Section key={section} title={section} action={<SectionCardsButton placement={placement} />}>
           <ListCard>
             {shown
               .filter((taught) => taught.section === section)

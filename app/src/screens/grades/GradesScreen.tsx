@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { useRead } from '../../hooks/useRead';
 import { useOwnPlacement, useYear } from '../../hooks/useYear';
 import { spacing } from '../../theme/tokens';
+import { ReportCardButton } from '../printing/ReportCardButtons';
 import { GpaCard } from './GpaCard';
 import { FinalGrade, Score } from './Score';
 
@@ -71,6 +72,7 @@ export function GradesScreen() {
               <SubjectRow key={index} subject={subject} scheme={report} />
             ))}
           </ListCard>
+          <ReportCardButton />
         </>
       )}
     </Screen>

@@ -17,6 +17,7 @@ import { useRead } from '../../hooks/useRead';
 import { useYear } from '../../hooks/useYear';
 import { radius, spacing } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
+import { ReportCardButton } from '../printing/ReportCardButtons';
 import { FinalGrade, Score } from './Score';
 
 export function StudentGradesScreen({ studentId }: { studentId: string }) {
@@ -27,6 +28,7 @@ export function StudentGradesScreen({ studentId }: { studentId: string }) {
     <StudentScreen
       studentId={studentId}
       yearPicker
+      top={<ReportCardButton studentId={studentId} />}
       read={useRead(gradesApi.ofStudent, { studentId, yearId: useYear().yearId })}
       empty={{ icon: 'graduation-cap', title: t('grades.noClasses'), hint: t('grades.noClassesHint') }}
     >

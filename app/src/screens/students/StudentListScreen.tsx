@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FindStudentScreen } from '../../components/editor/FindStudentScreen';
 import { useMay } from '../../hooks/useSession';
+import { RosterButton } from '../printing/RosterButton';
 
 export function StudentListScreen() {
   const { t } = useTranslation();
@@ -12,6 +13,7 @@ export function StudentListScreen() {
     <FindStudentScreen
       title={t('students.title')}
       onOpen={(studentId) => navigation.navigate('StudentProfile', { studentId })}
+      SectionAction={RosterButton}
       actions={
         useMay('students.write') && (
           <Button

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { feesApi, type Arrears } from '@talaan/core/fees/api';
 import { formatPesos } from '@talaan/core/fees/words';
+import { printingApi } from '@talaan/core/printing/api';
 import { listName } from '@talaan/core/students/names';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListCard } from '../../../components/Card';
+import { DownloadButton } from '../../../components/DownloadButton';
 import { Screen } from '../../../components/frame/Screen';
 import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
@@ -74,6 +76,11 @@ export function ArrearsScreen() {
                 options={[{ value: '', label: t('students.allSections') }, ...names]}
                 value={open ? openName : ''}
                 onChange={setOpenName}
+              />
+              <DownloadButton
+                label={t('printing.saveSheet')}
+                endpoint={printingApi.arrears}
+                sent={{ yearId }}
               />
             </Row>
             <Card>

@@ -3,11 +3,13 @@ import { date as realDate } from '@talaan/core/common/fields';
 import { feesApi, type Takings } from '@talaan/core/fees/api';
 import { paymentMethods } from '@talaan/core/fees/records';
 import { formatPesos } from '@talaan/core/fees/words';
+import { printingApi } from '@talaan/core/printing/api';
 import { listName } from '@talaan/core/students/names';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListCard } from '../../../components/Card';
+import { DownloadButton } from '../../../components/DownloadButton';
 import { Field } from '../../../components/form/Field';
 import { Screen } from '../../../components/frame/Screen';
 import { ListRow } from '../../../components/ListRow';
@@ -73,7 +75,17 @@ export function CollectionsScreen() {
               ))}
             </ListCard>
           </Section>
-          <Section title={t('fees.receipts')}>
+          <Section
+            title={t('fees.receipts')}
+            action={
+              <DownloadButton
+                kind="plain"
+                label={t('printing.saveSheet')}
+                endpoint={printingApi.collections}
+                sent={{ date }}
+              />
+            }
+          >
             <ListCard>
               {receipts.map(({ id, student, receiptNo, method, cashierName, amount, voidReason }) => (
                 <ListRow

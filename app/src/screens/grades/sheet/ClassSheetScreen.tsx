@@ -1,9 +1,11 @@
 import { gradesApi, type ClassSheet } from '@talaan/core/grades/api';
 import { progressOf, workingQuarter } from '@talaan/core/grades/progress';
+import { printingApi } from '@talaan/core/printing/api';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { DownloadButton } from '../../../components/DownloadButton';
 import { Screen } from '../../../components/frame/Screen';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -13,7 +15,7 @@ import type { GradeRoutes } from '../area';
 import { QuarterChoices } from '../QuarterChoices';
 import { ScoreTable } from './ScoreTable';
 import { SheetActions } from './SheetActions';
-import { createSheetStore } from './sheetStore';
+import { changesIn, createSheetStore } from './sheetStore';
 
 function openingQuarter({ quarters, rows }: ClassSheet, asked: string | undefined): number {
   return (
@@ -31,6 +33,7 @@ export function ClassSheetScreen({ classId, quarter: asked }: GradeRoutes['Class
   const quarter = useStore(store, (state) => state.quarter) ?? (sheet && openingQuarter(sheet, asked));
   // Kept from then on, so that locking a quarter doesn't move the sheet to the next.
   useEffect(() => store.setState({ quarter }), [store, quarter]);
+  const unsaved = useStore(store, (state) => changesIn(state).length > 0);
   const view = sheet && quarter ? { store, sheet, quarter } : undefined;
 
   return (
@@ -62,6 +65,14 @@ export function ClassSheetScreen({ classId, quarter: asked }: GradeRoutes['Class
             {view.sheet.mayWrite && <Text variant="caption">{t('grades.sheetHelp')}</Text>}
           </Row>
           <ScoreTable {...view} />
+          <Row align="end">
+            <DownloadButton
+              label={t('printing.saveSheet')}
+              disabled={unsaved}
+              endpoint={printingApi.classSheet}
+              sent={{ classId }}
+            />
+          </Row>
         </>
       )}
     </Screen>
