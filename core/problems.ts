@@ -6,6 +6,7 @@ import { feeProblems } from './fees/problems';
 import { gradeProblems } from './grades/problems';
 import { guidanceProblems } from './guidance/problems';
 import { healthProblems } from './health/problems';
+import { importProblems } from './imports/problems';
 import { libraryProblems } from './library/problems';
 import { printingProblems } from './printing/problems';
 import { schoolProblems } from './school/problems';
@@ -19,6 +20,7 @@ export const problems = {
   ...commonProblems,
   ...feeProblems,
   ...gradeProblems,
+  ...importProblems,
   ...guidanceProblems,
   ...healthProblems,
   ...libraryProblems,

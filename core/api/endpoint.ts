@@ -22,6 +22,8 @@ export interface Endpoint<
   reply: Reply;
   /** The kind of file that a `fileEndpoint` replies with. */
   file?: 'pdf' | 'xlsx';
+  /** Its input has a file, so its body is a multipart form. */
+  upload?: true;
 }
 
 export const noInput = z.object({});
@@ -58,6 +60,13 @@ export type Sent<E extends Endpoint> = PathIds<E['path']> & Fields<z.input<E['in
 export type Received<E extends Endpoint> = PathIds<E['path']> & Fields<z.output<E['input']>>;
 export type ReplyOf<E extends Endpoint> = z.output<E['reply']>;
 
+function bodyOf(input: [string, string | Blob][]): FormData | Record<string, unknown> {
+  if (!input.some(([, value]) => value instanceof Blob)) return Object.fromEntries(input);
+  const form = new FormData();
+  for (const [name, value] of input) form.append(name, value);
+  return form;
+}
+
 /** The HTTP request for a call. Its address is relative to the server's. */
 export function requestOf(target: Endpoint, sent: object) {
   const ids = pathIdNames(target);
@@ -65,8 +74,7 @@ export function requestOf(target: Endpoint, sent: object) {
     encodeURIComponent(Reflect.get(sent, name)),
   );
   const input = Object.entries(sent).filter(([name, value]) => value !== undefined && !ids.includes(name));
-  if (hasBody(target))
-    return { method: target.method, url: API_PREFIX + path, body: Object.fromEntries(input) };
+  if (hasBody(target)) return { method: target.method, url: API_PREFIX + path, body: bodyOf(input) };
 
   const query = input.map(([name, value]) => `${name}=${encodeURIComponent(value)}`).join('&');
   return { method: target.method, url: API_PREFIX + path + (query && `?${query}`) };

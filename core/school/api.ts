@@ -89,10 +89,11 @@ export const subjectsApi = {
   ...recordEndpoints('/subjects', { noun: 'a subject', needs: 'school.write', fields: subjectFields }),
 };
 
+export const sectionName = text(60);
 const sectionFields = z.object({
   yearId: id,
   gradeLevel,
-  name: text(60),
+  name: sectionName,
   adviserId: optional(id),
   startTime: optional(clockTime).describe('For a shift that starts at another time than the school'),
 });

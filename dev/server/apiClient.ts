@@ -17,11 +17,12 @@ export function apiClient(origin: string, token?: string) {
     headers: Record<string, string> = {},
   ) {
     const { method, url, body } = requestOf(endpoint, sent);
+    const isForm = body instanceof FormData;
     const response = await fetch(origin + url, {
       method,
-      body: body && JSON.stringify(body),
+      body: isForm ? body : body && JSON.stringify(body),
       headers: {
-        ...(body && { 'content-type': 'application/json' }),
+        ...(body && !isForm && { 'content-type': 'application/json' }),
         ...(token && { authorization: `Bearer ${token}` }),
         ...headers,
       },

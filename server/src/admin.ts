@@ -1,18 +1,22 @@
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { login, schoolCode } from '@talaan/core/accounts/api';
 import { check } from '@talaan/core/api/errors';
+import { dateOrders, nameEndings } from '@talaan/core/imports/api';
 import { schoolName } from '@talaan/core/school/api';
 import * as z from 'zod';
 
 import { openDatabase, type Database } from './db/database';
+import { checkRoster } from './imports/checkRoster';
 import { createSchool, resetPassword, setPartner } from './school/operator';
 import { databaseUrlOrLocal, SetupError, stopOnSetupError } from './settings';
 
 const usage = `Usage: npm run admin -- COMMAND
   create-school --code CODE --name NAME --admin LOGIN
   set-partner --code CODE --partner yes|no
-  reset-password --code CODE --login LOGIN`;
+  reset-password --code CODE --login LOGIN
+  check-roster FILE [--dates monthFirst|dayFirst] [--names-end-with middleName|givenName]`;
 
 function readOptions<Shape extends z.ZodRawShape>(args: string[], shape: Shape) {
   const options = Object.fromEntries(Object.keys(shape).map((name) => [name, { type: 'string' as const }]));
@@ -45,6 +49,15 @@ const commands: Record<string, (args: string[]) => Promise<string>> = {
     const { code, partner } = readOptions(args, { code: schoolCode, partner: z.stringbool() });
     await withDatabase((database) => setPartner(database, code, partner));
     return `${code} is ${partner ? 'a partner' : 'no longer a partner'}.`;
+  },
+  async 'check-roster'([file, ...args]) {
+    if (!file) throw new SetupError(usage);
+    const { dates: dateOrder, 'names-end-with': nameEnding } = readOptions(args, {
+      dates: z.enum(dateOrders).optional(),
+      'names-end-with': z.enum(nameEndings).optional(),
+    });
+    // npm runs a script in the package's folder, and names the caller's in INIT_CWD.
+    return checkRoster(resolve(process.env.INIT_CWD ?? '', file), { dateOrder, nameEnding }, new Date());
   },
   async 'reset-password'(args) {
     const account = readOptions(args, { code: schoolCode, login });

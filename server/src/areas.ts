@@ -8,6 +8,7 @@ import { gradesArea } from './grades/routes';
 import { guidanceArea } from './guidance/routes';
 import { healthArea } from './health/routes';
 import type { Area } from './http/route';
+import { importsArea } from './imports/routes';
 import { libraryArea } from './library/routes';
 import { notificationsArea } from './notifications/routes';
 import { nextYearArea } from './nextYear/routes';
@@ -28,6 +29,7 @@ export const areas: Record<string, Area> = {
   library: libraryArea,
   notifications: notificationsArea,
   nextYear: nextYearArea,
+  imports: importsArea,
   printing: printingArea,
   school: schoolArea,
   students: studentsArea,

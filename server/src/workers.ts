@@ -9,20 +9,25 @@ type Tasks = typeof tasks;
 // The same path holds from server/src/, where tsx finds the .ts file, and from the bundle in dist/server/.
 const filename = new URL('workerTasks.js', import.meta.url).href;
 
-// An idle thread doesn't keep the process alive, so the pool needs no closing.
-const pool = new Piscina({
-  minThreads: 0,
-  // One long task leaves a thread free for the short ones.
-  maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)),
-  idleTimeout: 30_000,
-});
-// A thread that dies at work fails its task. One that dies idle is just replaced.
-pool.on('error', () => {});
+function threadPool(options: ConstructorParameters<typeof Piscina>[0]) {
+  // An idle thread doesn't keep the process alive, so the pool needs no closing.
+  const pool = new Piscina({ minThreads: 0, idleTimeout: 30_000, ...options });
+  // A thread that dies at work fails its task. One that dies idle is just replaced.
+  pool.on('error', () => {});
+  return <Name extends keyof Tasks>(
+    name: Name,
+    input: Parameters<Tasks[Name]>[0],
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>> => pool.run(input, { filename, name });
+}
 
 /** Runs slow work on another thread, where it stalls no request. Its input and result are copied: plain data only. */
-export function inWorker<Name extends keyof Tasks>(
-  name: Name,
-  input: Parameters<Tasks[Name]>[0],
-): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-  return pool.run(input, { filename, name });
-}
+export const inWorker = threadPool({
+  // One long task leaves a thread free for the short ones.
+  maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)),
+});
+
+/** The same for users' files: one at a time, in a bounded heap. */
+export const inUploadWorker = threadPool({
+  maxThreads: 1,
+  resourceLimits: { maxOldGenerationSizeMb: 200, maxYoungGenerationSizeMb: 16 },
+});

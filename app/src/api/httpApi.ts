@@ -5,9 +5,11 @@ import axios, { type AxiosRequestConfig } from 'axios';
 
 import { ApiError, TIMEOUT_MS, type Api } from './api';
 
+// A file takes longer to make, to carry and to import than a screen's data.
+const unhurried: AxiosRequestConfig = { timeout: 20 * TIMEOUT_MS };
+
 const asFile: AxiosRequestConfig = {
-  // A file takes longer to make and to carry than a screen's data.
-  timeout: 20 * TIMEOUT_MS,
+  ...unhurried,
   responseType: 'arraybuffer',
   transformResponse: (content: ArrayBuffer, { 'content-disposition': disposition }) =>
     disposition ? fileOf(disposition, content) : JSON.parse(new TextDecoder().decode(content)),
@@ -27,7 +29,14 @@ export function httpApi(baseURL: string): Api {
         'If-None-Match': cached?.etag,
       };
       const response = await http
-        .request({ method, url, data: body, headers, ...(endpoint.file && asFile) })
+        .request({
+          method,
+          url,
+          data: body,
+          headers,
+          ...(endpoint.upload && unhurried),
+          ...(endpoint.file && asFile),
+        })
         .catch(() => null);
 
       if (response?.status === 304 && cached) return cached;

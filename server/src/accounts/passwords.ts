@@ -51,18 +51,29 @@ export async function setPassword(db: Db, change: PasswordChange) {
   return user;
 }
 
+export async function newHashedPassword() {
+  const password = newPassword();
+  return { password, passwordHash: await hashPassword(password) };
+}
+
 /** Gives an account a random password. If it had one before, its user is told who replaced it. */
-export async function issuePassword(db: Db, userId: string, by: Actor, now: Date): Promise<IssuedLogin> {
+export async function issuePassword(
+  db: Db,
+  userId: string,
+  by: Actor,
+  now: Date,
+  prepared?: Awaited<ReturnType<typeof newHashedPassword>>,
+): Promise<IssuedLogin> {
   const hadOne = await db
     .selectFrom('credentials')
     .select('userId')
     .where('userId', '=', userId)
     .executeTakeFirst();
-  const password = newPassword();
+  const { password, passwordHash } = prepared ?? (await newHashedPassword());
   const action = hadOne ? 'passwordReset' : 'passwordIssue';
   const { name, login } = await setPassword(db, {
     userId,
-    passwordHash: await hashPassword(password),
+    passwordHash,
     action,
     actorId: by?.id ?? null,
     issuedAt: now,

@@ -4,6 +4,10 @@ import type { Db, Tables } from './tables';
 
 const snakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
+/** For `doUpdateSet`: these columns take the values that were to be inserted. */
+export const fromNewRow = (columns: string[]) =>
+  Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
+
 /** An insert of any number of rows as one parameter. Every row has the first one's keys. */
 export function insertMany<Name extends keyof Tables>(
   db: Db,

@@ -9,6 +9,7 @@ import type { FeeTables } from '../fees/tables';
 import type { GradeTables } from '../grades/tables';
 import type { GuidanceTables } from '../guidance/tables';
 import type { HealthTables } from '../health/tables';
+import type { ImportTables } from '../imports/tables';
 import type { LibraryTables } from '../library/tables';
 import type { NotificationTables } from '../notifications/tables';
 import type { SchoolTables } from '../school/tables';
@@ -29,6 +30,7 @@ export interface Tables
     AuditTables,
     FeeTables,
     GradeTables,
+    ImportTables,
     GuidanceTables,
     HealthTables,
     LibraryTables,

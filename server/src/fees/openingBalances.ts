@@ -15,14 +15,16 @@ export interface OpeningBalance {
   amount: number;
 }
 
-/** The opening balances that a year has, by student. */
-export async function readOpeningBalances(db: Db, yearId: string) {
+/** The opening balances that these students have in a year. */
+export async function readOpeningBalances(db: Db, yearId: string, studentIds: string[]) {
   const { rows } = await sql<OpeningBalance & { id: string; dueDate: string }>`
     select id, student_id, amount::int, installments[1] ->> 'dueDate' as due_date
-    from invoices where year_id = ${yearId} and is_opening
+    from invoices where year_id = ${yearId} and is_opening and student_id = any (${studentIds})
     union all
     select id, student_id, -amount, moved_on::text
-    from credit_moves where to_year_id = ${yearId} and from_year_id is null`.execute(db);
+    from credit_moves where to_year_id = ${yearId} and from_year_id is null and student_id = any (${studentIds})`.execute(
+    db,
+  );
   return new Map(rows.map((row) => [row.studentId, row]));
 }
 
@@ -36,7 +38,11 @@ export async function saveOpeningBalances(
   balances: OpeningBalance[],
 ): Promise<void> {
   await holdBooks(db);
-  const stored = await readOpeningBalances(db, yearId);
+  const stored = await readOpeningBalances(
+    db,
+    yearId,
+    balances.map(({ studentId }) => studentId),
+  );
   const invoice = {
     yearId,
     description: say(feeWords.openingBalance, language),

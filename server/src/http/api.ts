@@ -3,12 +3,13 @@ import swagger from '@fastify/swagger';
 import { API_PREFIX, hasBody, type Endpoint } from '@talaan/core/api/endpoint';
 import { errorReply } from '@talaan/core/api/errors';
 import { mediaTypes } from '@talaan/core/api/files';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, RouteOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
 import { errorHandler } from './errorHandler';
 import { pathSchema, type Area, type RouteServices } from './route';
+import { uploadRoute } from './uploads';
 
 function responseOf({ file, reply }: Endpoint) {
   return file ? { content: { [mediaTypes[file]]: { schema: z.file() } } } : reply;
@@ -45,7 +46,7 @@ export async function api(
 
   for (const [name, { routes, unique }] of Object.entries(areas)) {
     for (const { endpoint, admit, answer } of routes) {
-      server.route({
+      const route: RouteOptions = {
         method: endpoint.method,
         url: endpoint.path,
         schema: {
@@ -59,7 +60,9 @@ export async function api(
         onRequest: admit ? [(request) => admit(request, services)] : [],
         errorHandler: errorHandler(unique),
         handler: (request, reply) => answer(request, services, reply),
-      });
+      };
+      if (endpoint.upload) await server.register(uploadRoute, { route });
+      else server.route(route);
     }
   }
 }

@@ -1,7 +1,7 @@
 import { enrollmentsApi, hasLeft, type Enrollment } from '@talaan/core/students/api';
 
 import { insertMany } from '../db/bulk';
-import { insertRecord } from '../db/records';
+import { insertRecord, updateRecord } from '../db/records';
 import type { Db } from '../db/tables';
 import { recordRoutes } from '../http/recordRoutes';
 import { Refusal } from '../http/refusal';
@@ -47,6 +47,19 @@ async function leaveSection(
     await insertRecord(db, 'pastSections', { enrollmentId, studentId, sectionId, joinedOn, movedOn });
   }
   await leaveSectionClasses(db, enrollmentId, sectionId, newSectionId);
+}
+
+/** Moves a student to another section of the same year from today, or from a later move's date. */
+export async function moveStudent(
+  db: Db,
+  current: Enrollment,
+  sectionId: string,
+  today: string,
+): Promise<void> {
+  const movedOn = current.movedOn && current.movedOn > today ? current.movedOn : today;
+  await leaveSection(db, current, sectionId, movedOn);
+  await updateRecord(db, 'enrollments', current.id, { sectionId, movedOn });
+  await joinSectionClasses(db, 'enrollments', [current.id]);
 }
 
 async function correctMoveDate(db: Db, current: Enrollment, movedOn: string): Promise<void> {

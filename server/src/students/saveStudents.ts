@@ -3,11 +3,8 @@ import { fullName, searchTextOf } from '@talaan/core/students/names';
 import { sql } from 'kysely';
 
 import { afterEmailChange, loginKeyOf, type Actor } from '../accounts/queries';
-import { insertMany } from '../db/bulk';
+import { fromNewRow, insertMany } from '../db/bulk';
 import type { Db } from '../db/tables';
-
-const fromNewRow = (columns: string[]) =>
-  Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
 
 /** Adds or replaces students, and keeps their accounts' login, name and e-mail the same as their records'. */
 export async function saveStudents(db: Db, students: (StudentFields & { id: string })[], by: Actor) {

@@ -1,6 +1,6 @@
 import type { Role } from '@talaan/core/accounts/permissions';
-import { t } from 'i18next';
+import { roleNamesIn } from '@talaan/core/accounts/roleNames';
 
-export function roleNames(roles: readonly Role[]): string {
-  return roles.map((role) => t(`accounts.role_${role}`)).join(', ');
-}
+import { useSettings } from '../../stores/settings';
+
+export const roleNames = (roles: readonly Role[]) => roleNamesIn(useSettings.getState().language, roles);

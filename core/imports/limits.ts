@@ -1,0 +1,17 @@
+export const MAX_FILE_MEGABYTES = 10;
+export const MAX_UNPACKED_MEGABYTES = 50;
+export const MAX_ROWS = 20_000;
+
+export const MEGABYTE = 1024 * 1024;
+
+/** Other requests are served between two batches. */
+export const BATCH_ROWS = 250;
+/** Few enough that a request for them ends in seconds on a slow server. */
+export const PASSWORDS_AT_ONCE = 25;
+export const SLIPS_PER_FILE = 2500;
+
+export function batchesOf<Item>(items: Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}

@@ -1,0 +1,111 @@
+import { createHash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+import { deserialize } from 'node:v8';
+
+import { importsApi, type Answers, type ImportKind, type Preview } from '@talaan/core/imports/api';
+import { MAX_ROWS } from '@talaan/core/imports/limits';
+import { importWordsIn, type ImportWord } from '@talaan/core/imports/words';
+import PQueue from 'p-queue';
+
+import { takeTurn } from '../db/records';
+import type { Column } from '../files/workbook';
+import { fileRoute } from '../http/fileRoute';
+import { Refusal } from '../http/refusal';
+import type { Call, Route } from '../http/route';
+import { slowRoute, type SlowCall } from '../http/slowRoute';
+import { inUploadWorker, inWorker } from '../workers';
+import type { Plan } from './plan';
+import { saveWithProgress } from './progress';
+import type { ReadingOf } from './readImport';
+
+type Upload = Answers & { file: { arrayBuffer(): Promise<ArrayBuffer> } };
+
+// However many arrive together, imports take a bounded share of the memory and of the database's connections.
+const importing = new PQueue({ concurrency: 2 });
+
+async function read<Kind extends ImportKind>(kind: Kind, { language, today }: SlowCall, upload: Upload) {
+  const { file, dateOrder, nameEnding } = upload;
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  const result = await inUploadWorker('readUpload', {
+    kind,
+    bytes,
+    language,
+    today,
+    dateOrder,
+    nameEnding,
+  }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? Refusal.at('file', 'tooManyCells') : error;
+  });
+  if (result.fault) throw Refusal.at('file', result.fault.code, result.fault.values);
+  const entries = [];
+  for (const batch of result.batches) entries.push(...(await setImmediate(deserialize(batch))));
+  return { bytes, content: { ...result.rest, entries } as ReadingOf<Kind> };
+}
+
+/** The preview, confirmation and template of one kind of file. */
+export function importRoutes<Kind extends ImportKind>(
+  kind: Kind,
+  planOf: (call: Call, content: ReadingOf<Kind>) => Promise<Plan>,
+  templateColumns: [heading: ImportWord, width: number, kind?: Column['kind']][],
+): Route[] {
+  const endpoints = importsApi[kind as ImportKind];
+
+  function withPlan<Result>(
+    slow: SlowCall,
+    upload: Upload,
+    use: (preview: Preview, plan: Plan) => Promise<Result>,
+  ) {
+    return importing.add(async () => {
+      const { bytes, content } = await read(kind, slow, upload);
+      return slow.transaction(async (call) => {
+        await takeTurn(call.db, `import ${kind}`);
+        const plan = await planOf(call, content);
+        const rows = plan.batches.flatMap((batch) => batch.rows);
+        const badCells = [...content.badCells, ...plan.badCells]
+          .sort((one, other) => (one.sheet ?? '').localeCompare(other.sheet ?? '') || one.row - other.row)
+          .slice(0, MAX_ROWS);
+        const revision = createHash('sha256')
+          .update(bytes)
+          .update(JSON.stringify([call.yearId, rows]))
+          .digest('hex');
+        const { questions, ignoredColumns } = content;
+        return use(
+          { revision, rows, badCells, questions, ignoredColumns, notes: [...plan.notes, ...content.notes] },
+          plan,
+        );
+      });
+    });
+  }
+
+  return [
+    slowRoute(endpoints.preview, (call, upload) => withPlan(call, upload, async (preview) => preview)),
+
+    slowRoute(endpoints.confirm, (call, upload) =>
+      withPlan(call, upload, async ({ revision, rows, badCells, questions }, plan) => {
+        if (badCells.length > 0) throw Refusal.at('file', 'fixBadRows');
+        const unanswered = questions.find(({ name }) => !upload[name]);
+        if (unanswered) throw Refusal.at(unanswered.name, 'required');
+        // So a confirmation whose reply was lost can be sent again.
+        if (rows.every(({ outcome }) => outcome === 'unchanged')) return {};
+        if (revision !== upload.revision) throw new Refusal(409, 'previewOutdated');
+        await saveWithProgress(call, plan);
+        return {};
+      }),
+    ),
+
+    fileRoute(endpoints.template, async ({ language }) => {
+      const t = importWordsIn(language);
+      const columns = templateColumns.map(([word, width, cellKind]) => ({
+        heading: t(word),
+        width,
+        kind: cellKind,
+      }));
+      // Empty cells formatted as text keep the zeros and digits that are typed into them.
+      const rows = Array.from({ length: 300 }, () => []);
+      return {
+        name: t('template', { kind: t(kind) }),
+        write: () => inWorker('writeWorkbook', [{ name: t(kind), columns, rows }]),
+      };
+    }),
+  ];
+}

@@ -1,0 +1,86 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { GuardianValues } from '@talaan/core/imports/merging';
+import { studentFields, type StudentFields } from '@talaan/core/students/api';
+import { sql } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import { fromNewRow, insertMany } from '../db/bulk';
+import { Refusal } from '../http/refusal';
+import type { Call } from '../http/route';
+import { enrollStudents, moveStudent } from '../students/enrollments';
+import { saveStudents } from '../students/saveStudents';
+
+/** These students by id, each with their guardians and the year's enrollment. */
+export async function readStored({ db, yearId }: Call, ids: string[], { lock = false } = {}) {
+  const rows = await db
+    .selectFrom('students')
+    .select(['id', ...studentFields.keyof().options])
+    .select((eb) => [
+      jsonArrayFrom(
+        eb
+          .selectFrom('guardians')
+          .select(['guardians.id', 'name', 'relation', 'guardians.phone', 'guardians.email', 'isPrimary'])
+          .whereRef('studentId', '=', 'students.id')
+          .orderBy('name')
+          .$if(lock, (query) => query.forNoKeyUpdate()),
+      ).as('guardians'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('enrollments')
+          .selectAll('enrollments')
+          .whereRef('studentId', '=', 'students.id')
+          .where('yearId', '=', yearId)
+          .$if(lock, (query) => query.forNoKeyUpdate()),
+      ).as('enrollment'),
+    ])
+    .where(sql<boolean>`id = any (${ids})`)
+    .$if(lock, (query) => query.forNoKeyUpdate())
+    .execute();
+  return new Map(
+    rows.map(({ id, guardians, enrollment, ...student }) => [id, { id, student, guardians, enrollment }]),
+  );
+}
+
+export type StoredStudent = NonNullable<ReturnType<Awaited<ReturnType<typeof readStored>>['get']>>;
+
+/** Only what is new or changed. */
+export interface StudentWrite {
+  id: string;
+  stored?: StoredStudent;
+  student?: StudentFields;
+  guardians: (GuardianValues & { id: string })[];
+  placement?: { yearId: string; sectionId: string };
+}
+
+export async function saveRoster(call: Call, writes: StudentWrite[]): Promise<void> {
+  if (writes.length === 0) return;
+  const { db, caller, today } = call;
+  const planned = new Map(writes.flatMap(({ id, stored }) => (stored ? [[id, stored]] : [])));
+  if (!isDeepStrictEqual(await readStored(call, [...planned.keys()], { lock: true }), planned))
+    throw new Refusal(409, 'previewOutdated');
+
+  await saveStudents(
+    db,
+    writes.flatMap(({ id, student }) => (student ? { ...student, id } : [])),
+    caller,
+  );
+  await insertMany(
+    db,
+    'guardians',
+    writes.flatMap(({ id, guardians }) => guardians.map((guardian) => ({ ...guardian, studentId: id }))),
+  )
+    .onConflict((conflict) =>
+      conflict.columns(['schoolId', 'id']).doUpdateSet(fromNewRow(['name', 'relation', 'phone', 'email'])),
+    )
+    .execute();
+  await enrollStudents(
+    db,
+    writes.flatMap(({ id, stored, placement }) =>
+      placement && !stored?.enrollment ? { ...placement, studentId: id, enteredOn: null } : [],
+    ),
+  );
+  for (const { stored, placement } of writes) {
+    if (placement && stored?.enrollment) await moveStudent(db, stored.enrollment, placement.sectionId, today);
+  }
+}

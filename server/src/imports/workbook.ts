@@ -1,0 +1,110 @@
+import { finished } from 'node:stream/promises';
+
+import { read, SSF, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import { DATE_CELL_MARK } from '@talaan/core/imports/dates';
+import { MAX_ROWS, MAX_UNPACKED_MEGABYTES, MEGABYTE } from '@talaan/core/imports/limits';
+import { BadFile, tooManyRows } from '@talaan/core/imports/reading';
+import type { Sheet } from '@talaan/core/imports/table';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import yauzl from 'yauzl';
+
+/** Leaves room for titles, totals and signatures. */
+const MAX_FILLED_ROWS = MAX_ROWS * 2;
+const MAX_COLUMNS = 256;
+
+/** yauzl stops at an entry that unpacks to more than it declares, which the spreadsheet library doesn't check. */
+async function checkUnpackedSize(bytes: Buffer): Promise<void> {
+  const zip = await yauzl.fromBufferPromise(bytes);
+  let size = 0;
+  for await (const entry of zip.eachEntry()) {
+    size += entry.uncompressedSize;
+    if (size > MAX_UNPACKED_MEGABYTES * MEGABYTE)
+      throw new BadFile('unpacksTooLarge', { limit: MAX_UNPACKED_MEGABYTES });
+    await finished((await zip.openReadStreamPromise(entry)).resume());
+  }
+}
+
+function numberText(value: number, format: string, date1904?: boolean): string {
+  const date = SSF.is_date(format) && SSF.format('yyyy-mm-dd', value, { date1904 });
+  if (date) return date + DATE_CELL_MARK;
+  // A format such as 00000 or 0000-000 is all that holds an ID's leading zeros.
+  if (Number.isInteger(value) && /^[^.,#%;+]*00[^.,#%;+]*$/.test(format)) return SSF.format(format, value);
+  return String(Number(/0\.00(?![0E%])/.test(format) ? SSF.format('0.00', value) : value.toPrecision(15)));
+}
+
+function textOf(cell: CellObject | undefined, date1904?: boolean): string {
+  if (cell?.t === 'e') return '#ERROR!';
+  if (typeof cell?.v === 'number') return numberText(cell.v, String(cell.z ?? ''), date1904);
+  return String(cell?.v ?? '')
+    .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^="(.*)"$/, '$1')
+    .normalize('NFC');
+}
+
+function rowsOf(sheet: WorkSheet, date1904?: boolean): Sheet['rows'] {
+  const rows = new Map<number, string[]>();
+  const data = sheet['!data'] ?? [];
+  data.forEach((row = [], index) => {
+    // A quote that never closes takes in every row after it.
+    if (row.some((cell) => /^"[^"]*\n[^"]*$/.test(String(cell?.v))))
+      throw new BadFile('openQuote', { row: index + 1 });
+    const cells = Array.from(row.slice(0, MAX_COLUMNS), (cell) => textOf(cell, date1904));
+    if (cells.some(Boolean)) rows.set(index, cells);
+    if (rows.size >= MAX_FILLED_ROWS) throw tooManyRows();
+  });
+  // A section's name is often written once, in a cell merged down its students' rows.
+  for (const { s: start, e: end } of sheet['!merges'] ?? []) {
+    const text = rows.get(start.r)?.[start.c];
+    for (let index = start.r + 1; text && index <= end.r && index < data.length; index += 1) {
+      const cells = rows.get(index);
+      if (cells) cells[start.c] = text;
+    }
+  }
+  return Array.from(rows, ([index, cells]) => ({
+    number: index + 1,
+    cells: Array.from(cells, (text = '') => text),
+  }));
+}
+
+function sheetsOf({ SheetNames, Sheets, Workbook }: WorkBook): Sheet[] {
+  return SheetNames.map((name, index) => ({
+    name,
+    hidden: !!Workbook?.Sheets?.[index]?.Hidden,
+    rows: rowsOf(Sheets[name]!, Workbook?.WBProps?.date1904),
+  }));
+}
+
+/** The text of every cell of a spreadsheet or CSV file, whatever its name says that it is. */
+export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ['utf-8', 'utf-16', 'windows-1252'],
+    maxBytes: bytes.length || 1,
+  });
+  const parse = (sheetRows?: number) =>
+    read(encoding ? iconv.decode(bytes, encoding) : bytes, {
+      type: encoding ? 'string' : 'buffer',
+      sheetRows,
+      raw: true,
+      dense: true,
+      cellNF: true,
+      cellText: false,
+      cellHTML: false,
+      cellFormula: false,
+    });
+
+  try {
+    if (!encoding && bytes.toString('latin1', 0, 2) === 'PK') await checkUnpackedSize(bytes);
+    // Stopping early refuses a long file quickly. One that only has long gaps is read again to its end.
+    const start = parse(MAX_FILLED_ROWS);
+    const sheets = sheetsOf(start);
+    const isCut = Object.values(start.Sheets).some(
+      (sheet) => sheet['!fullref'] || sheet['!ref']?.endsWith(`${MAX_FILLED_ROWS}`),
+    );
+    return isCut ? sheetsOf(parse()) : sheets;
+  } catch (error) {
+    throw error instanceof BadFile ? error : new BadFile('unreadableFile');
+  }
+}
