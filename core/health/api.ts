@@ -171,17 +171,12 @@ export const healthApi = {
   vaccinate: endpoint('POST', '/sections/:sectionId/immunizations', {
     summary: 'Record one dose of a vaccine for a section, all or nothing',
     needs,
-    input: dose
-      .extend({
-        date,
-        status: z.enum(givenStatuses),
-        givenTo: z.array(id).max(2000),
-        restAreDue: z.boolean().default(false).describe('Lists the dose as due for those who don’t have it'),
-      })
-      .refine(
-        ({ givenTo, restAreDue }) => restAreDue || givenTo.length > 0,
-        failsWith('chooseOne', 'givenTo'),
-      ),
+    input: dose.extend({
+      date,
+      status: z.enum(givenStatuses),
+      givenTo: z.array(id).min(1).max(2000),
+      restAreDue: z.boolean().default(false).describe('Lists the dose as due for those who don’t have it'),
+    }),
     reply: done,
   }),
 };

@@ -1,6 +1,9 @@
 import { authApi } from '@talaan/core/accounts/api';
 import { dashboardApi } from '@talaan/core/dashboard/api';
 import { gradesApi } from '@talaan/core/grades/api';
+import { guidanceApi } from '@talaan/core/guidance/api';
+import { healthApi } from '@talaan/core/health/api';
+import { libraryApi } from '@talaan/core/library/api';
 import { studentsApi } from '@talaan/core/students/api';
 import pg from 'pg';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
@@ -34,10 +37,20 @@ test('a signed-in read takes at most three round trips, the token check included
     await who.call(endpoint, sent);
     return trips;
   };
-  for (const endpoint of [gradesApi.report, dashboardApi.read, studentsApi.profile, authApi.me]) {
+  for (const endpoint of [
+    gradesApi.report,
+    dashboardApi.read,
+    studentsApi.profile,
+    healthApi.record,
+    libraryApi.loans,
+    guidanceApi.sessions,
+    authApi.me,
+  ]) {
     expect(await tripsOf(school.student, endpoint), endpoint.path).toBe(2);
   }
   expect(await tripsOf(school.teacher, gradesApi.sheet, { classId: school.mathClass.id })).toBe(2);
+  expect(await tripsOf(school.nurse, healthApi.record, { studentId: school.student.id })).toBe(3);
+  expect(await tripsOf(school.nurse, healthApi.section, { sectionId: school.narra.id })).toBe(3);
   expect(await tripsOf(school.adviser, gradesApi.report, { studentId: school.student.id })).toBe(3);
 });
 

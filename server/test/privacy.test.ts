@@ -75,9 +75,9 @@ test('over every GET route and role, a marked note, finding and draft reach only
   ];
   await alterBoth('drop constraint broken');
   expect(faults).toMatchObject([{ status: 500 }, { status: 500 }]);
-  expect(talaan.log.join('')).toContain('broken');
-  for (const pattern of Object.values(marks))
-    expect(talaan.log.join('') + JSON.stringify(faults)).not.toMatch(pattern);
+  const log = talaan.log.join('').replace(/"pid":\d+/g, '');
+  expect(log).toContain('broken');
+  for (const pattern of Object.values(marks)) expect(log + JSON.stringify(faults)).not.toMatch(pattern);
 });
 
 describe('the audit log', () => {

@@ -19,8 +19,7 @@ import { wordsIn } from './words';
 const codes = { present: '', late: 'L', absent: 'X', excused: 'E', unmarked: '–' };
 
 const cell = (value: string | number, style: object) => ({ value, align: 'center', ...style }) as CellObject;
-const label = (value: string, style: object) =>
-  cell(value, { ...style, align: 'left', wrap: true });
+const label = (value: string, style: object) => cell(value, { ...style, align: 'left', wrap: true });
 const across = (columnSpan: number, first: CellObject): Row => [
   { ...first, columnSpan },
   ...Array(columnSpan - 1).fill(null),

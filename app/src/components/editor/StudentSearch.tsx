@@ -3,7 +3,6 @@ import { listName } from '@talaan/core/students/names';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { readOptions } from '../../api/queries';
 import { dotted, useFormat } from '../../hooks/useFormat';
 import { useRead } from '../../hooks/useRead';
 import { useSession } from '../../hooks/useSession';
@@ -39,8 +38,8 @@ export function useStudentSearch({ onOpen, sectionId, listsAll = true }: Options
   /** Asks afresh: the list on screen may still be that of fewer letters. */
   async function openOnlyMatch() {
     const q = text.trim();
-    const options = readOptions(session, studentsApi.search, { ...filter, q, page: 1 });
-    const found = (await session.queryClient.fetchQuery(options).catch(() => null))?.reply.students ?? [];
+    const answer = await session.send(studentsApi.search, { ...filter, q, page: 1 }).catch(() => null);
+    const found = answer?.reply.students ?? [];
     const match =
       found.length === 1 ? found[0] : found.find(({ studentNo, lrn }) => q === studentNo || q === lrn);
     if (match) onOpen(match.id, match);

@@ -42,6 +42,7 @@ export const health = {
   unknown: ['Unknown', 'Hindi alam'],
 
   visit: ['Clinic visit', 'Konsulta sa klinika'],
+  addVisit: ['Record a visit', 'Magtala ng konsulta'],
   visits: ['Visits and findings', 'Mga konsulta at resulta'],
   noVisits: ['No clinic visits for this school year yet', 'Wala pang konsulta sa taong panuruang ito'],
   date: ['Date', 'Petsa'],

@@ -34,7 +34,11 @@ export function StaffHomeScreen() {
     .at(isOffice ? 0 : -1);
   const search = useStudentSearch({
     listsAll: false,
-    onOpen: (studentId) => studentPage && open(studentPage.route, { studentId }),
+    onOpen(studentId) {
+      // Coming back shows what is waiting, not the last student's name.
+      search.setText('');
+      if (studentPage) open(studentPage.route, { studentId });
+    },
   });
 
   return (

@@ -4,9 +4,10 @@ import { bmiOf, measureNames } from '@talaan/core/health/bmi';
 import { listName } from '@talaan/core/students/names';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { useNumberField } from '../../../components/form/useNumberField';
+import { Row } from '../../../components/Row';
 import { useTableStyles } from '../../../components/tableStyles';
 import { Text } from '../../../components/Text';
 import { dotted, useFormat } from '../../../hooks/useFormat';
@@ -44,8 +45,8 @@ export function MeasureRow({ student, date, inputs, onPaste, onMove }: Props) {
   const problemOf = (name: keyof typeof cells) => (!typing || cells[name].invalid) && checked.fields?.[name];
 
   return (
-    <View role="row" style={styles.row}>
-      <View role="rowheader" style={styles.name}>
+    <View role="row" style={[styles.row, narrow.row]}>
+      <View role="rowheader" style={[styles.name, narrow.name]}>
         <Text variant="strong">{listName(student)}</Text>
         {bmi && (
           <Text variant="caption">
@@ -70,25 +71,33 @@ export function MeasureRow({ student, date, inputs, onPaste, onMove }: Props) {
           );
         })}
       </View>
-      {measureNames.map((name, column) => (
-        <View key={name} role="cell" style={styles.cell}>
-          <CellInput
-            ref={(input) => {
-              cells[name].attach(input);
-              inputs.set(cellName(studentId, column), input);
-            }}
-            aria-label={`${listName(student)} ${t(`health.field_${name}`)}`}
-            inputMode="decimal"
-            {...cells[name].input}
-            invalid={!!problemOf(name)}
-            style={styles.input}
-            onFocus={() => setTyping(true)}
-            onBlur={() => setTyping(false)}
-            onPasteCells={(clipboard) => onPaste(clipboard, column)}
-            onMove={(rows) => onMove(rows, column)}
-          />
-        </View>
-      ))}
+      <Row>
+        {measureNames.map((name, column) => (
+          <View key={name} role="cell" style={styles.cell}>
+            <CellInput
+              ref={(input) => {
+                cells[name].attach(input);
+                inputs.set(cellName(studentId, column), input);
+              }}
+              aria-label={`${listName(student)} ${t(`health.field_${name}`)}`}
+              inputMode="decimal"
+              {...cells[name].input}
+              invalid={!!problemOf(name)}
+              style={styles.input}
+              onFocus={() => setTyping(true)}
+              onBlur={() => setTyping(false)}
+              onPasteCells={(clipboard) => onPaste(clipboard, column)}
+              onMove={(rows) => onMove(rows, column)}
+            />
+          </View>
+        ))}
+      </Row>
     </View>
   );
 }
+
+// On a small phone the cells go under the name, which would otherwise break mid-word.
+const narrow = StyleSheet.create({
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 2 },
+  name: { minWidth: 110 },
+});

@@ -27,7 +27,7 @@ export function VaccineSheetScreen({ sectionId, vaccine, dose = '1' }: HealthRou
       date: format.today(),
       status: 'complete',
       givenTo: [],
-      restAreDue: true,
+      restAreDue: !vaccine,
     },
     save(round) {
       // A tick from before the vaccine was named may be on a student who turns out to have had it.
@@ -50,7 +50,7 @@ export function VaccineSheetScreen({ sectionId, vaccine, dose = '1' }: HealthRou
       read={read}
     >
       <Card>
-        <DoseFields statuses={givenStatuses} />
+        <DoseFields statuses={givenStatuses} known={students.flatMap(({ doses }) => doses)} />
         <DateField name="date" label={t('health.date')} />
         <CheckField name="restAreDue" label={t('health.restAreDue')} hint={t('health.restAreDueHint')} />
       </Card>

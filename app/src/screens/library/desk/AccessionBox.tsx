@@ -1,26 +1,34 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Field } from '../../../components/form/Field';
 import { Input } from '../../../components/Input';
 
-/** It empties at Enter and keeps the focus, so the next book can be scanned while the last is being saved. */
-export function AccessionBox({
-  hint,
-  onEnter,
-  onEmptyEnter,
-}: {
+interface Props {
   hint: string;
+  /** While a dialog has the focus. The box then takes it back. */
+  paused?: boolean;
   onEnter: (accessionNo: string) => void;
   onEmptyEnter?: () => void;
-}) {
+}
+
+/** It empties at Enter and keeps the focus, so the next book can be scanned while the last is being saved. */
+export function AccessionBox({ hint, paused, onEnter, onEmptyEnter }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  const input = useRef<TextInput>(null);
+  const listening = useIsFocused() && !paused;
+  useEffect(() => {
+    if (listening) input.current?.focus();
+  }, [listening]);
+
   return (
     <Field label={t('library.accessionNo')} hint={hint}>
       <Input
         aria-label={t('library.accessionNo')}
-        autoFocus
+        ref={input}
         autoCapitalize="characters"
         autoCorrect={false}
         blurOnSubmit={false}

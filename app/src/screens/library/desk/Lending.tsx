@@ -30,6 +30,11 @@ interface Props {
   handle: Handle;
 }
 
+interface Scan {
+  student: StudentIdentity;
+  accessionNo: string;
+}
+
 function BorrowerSearch({ onFound }: { onFound: (student: StudentIdentity) => void }) {
   const { t } = useTranslation();
   const search = useStudentSearch({ listsAll: false, onOpen: (_id, student) => onFound(student) });
@@ -48,61 +53,61 @@ function BorrowerSearch({ onFound }: { onFound: (student: StudentIdentity) => vo
   );
 }
 
-function LendTo({
-  student,
-  onNext,
-  dueAt,
-  dueInput,
-  handle,
-}: Props & { student: StudentIdentity; onNext: () => void }) {
+export function Lending({ dueAt, dueInput, handle }: Props) {
   const { t } = useTranslation();
   const { send } = useSession();
   const write = useWrite();
   const format = useFormat();
   const detailOf = useStudentDetail();
-  const loans = useRead(libraryApi.loans, { studentId: student.id }).data;
-  // Several new books can be scanned before the first one's title is asked for.
-  const [[untitled], setUntitled] = useState<string[]>([]);
+  const [borrower, setBorrower] = useState<StudentIdentity>();
+  const nextBorrower = () => setBorrower(undefined);
+  const loans = useRead(libraryApi.loans, { studentId: borrower?.id }, { enabled: !!borrower }).data;
+  // More books, or the next student, can be scanned before a new book's title is asked for.
+  const [[untitled], setUntitled] = useState<Scan[]>([]);
 
-  async function lend(accessionNo: string, bookTitle: string) {
+  async function lend({ student, accessionNo }: Scan, bookTitle: string) {
     const fields = { studentId: student.id, accessionNo, bookTitle, borrowedAt: format.today(), dueAt };
     return { ...(await write(loansApi.create, fields)), student };
   }
 
-  const scan = (accessionNo: string) =>
-    handle(accessionNo, async () => {
-      const { bookTitle } = (await send(libraryApi.title, { accessionNo })).reply;
-      return bookTitle
-        ? lend(accessionNo, bookTitle)
-        : setUntitled((waiting) => [...new Set([...waiting, accessionNo])]);
-    });
+  async function lendOrAsk(scan: Scan) {
+    const { bookTitle } = (await send(libraryApi.title, { accessionNo: scan.accessionNo })).reply;
+    return bookTitle ? lend(scan, bookTitle) : setUntitled((waiting) => [...waiting, scan]);
+  }
 
   return (
     <>
-      <Card>
-        <ListRow
-          title={listName(student)}
-          detail={detailOf(student)}
-          trailing={<Button kind="soft" label={t('library.nextStudent')} onPress={onNext} />}
-        />
-        <AccessionBox hint={t('library.lendHint')} onEnter={scan} onEmptyEnter={onNext} />
-        {dueInput}
-      </Card>
+      {borrower ? (
+        <Card>
+          <ListRow
+            title={listName(borrower)}
+            detail={detailOf(borrower)}
+            trailing={<Button kind="soft" label={t('library.nextStudent')} onPress={nextBorrower} />}
+          />
+          <AccessionBox
+            hint={t('library.lendHint')}
+            paused={!!untitled}
+            onEnter={(accessionNo) =>
+              handle(accessionNo, () => lendOrAsk({ student: borrower, accessionNo }))
+            }
+            onEmptyEnter={nextBorrower}
+          />
+          {dueInput}
+        </Card>
+      ) : (
+        <BorrowerSearch onFound={setBorrower} />
+      )}
       {loans && <OpenLoans loans={loans} />}
-      {!!untitled && (
+      {untitled && (
         <TitleDialog
-          key={untitled}
-          accessionNo={untitled}
-          onLend={(bookTitle) => lend(untitled, bookTitle).then((loan) => handle(untitled, async () => loan))}
+          key={untitled.accessionNo}
+          accessionNo={untitled.accessionNo}
+          onLend={(bookTitle) =>
+            lend(untitled, bookTitle).then((loan) => handle(loan.accessionNo, async () => loan))
+          }
           onClose={() => setUntitled((waiting) => waiting.filter((other) => other !== untitled))}
         />
       )}
     </>
   );
-}
-
-export function Lending(props: Props) {
-  const [student, setStudent] = useState<StudentIdentity>();
-  if (!student) return <BorrowerSearch onFound={setStudent} />;
-  return <LendTo {...props} student={student} onNext={() => setStudent(undefined)} />;
 }
