@@ -47,6 +47,10 @@ const words = {
     'This file’s totals for {{year}}: {{owed}} owed, and {{credit}} in credit.',
     'Kabuuan ng file na ito para sa {{year}}: {{owed}} ang utang, at {{credit}} ang sobrang bayad.',
   ],
+  newLogins: [
+    'Students whose ID changes, and who will sign in with the new one: {{count}}.',
+    'Mga mag-aaral na mag-iiba ang ID, at ang bago na ang gagamitin sa pag-sign in: {{count}}.',
+  ],
   otherYear: [
     'The file is for school year {{named}}, but its students would be enrolled in {{year}}. You can choose the year at the top.',
     'Para sa taong {{named}} ang file, pero sa {{year}} ie-enroll ang mga mag-aaral. Mapipili mo ang taon sa itaas.',

@@ -12,7 +12,7 @@ export function Row({ align = 'start', style, ...rest }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   start: { justifyContent: 'flex-start' },
   spread: { justifyContent: 'space-between' },
   end: { justifyContent: 'flex-end' },

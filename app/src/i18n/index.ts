@@ -16,6 +16,7 @@ import { grades } from './locales/grades';
 import { guidance } from './locales/guidance';
 import { health } from './locales/health';
 import { home } from './locales/home';
+import { imports } from './locales/imports';
 import { library } from './locales/library';
 import { nextYear } from './locales/nextYear';
 import { printing } from './locales/printing';
@@ -33,6 +34,7 @@ export const phrases = {
   guidance,
   health,
   home,
+  imports,
   library,
   nextYear,
   printing,

@@ -27,7 +27,8 @@ const settings: Entry = { title: 'accounts.settings', icon: 'cog', route: 'Setti
 function currentEntry(entries: Entry[], { routes }: NavigationState): Entry {
   const { screens = {} } = areas.find((area) => (routes.at(-1)?.name ?? '') in area.screens) ?? {};
   const ofArea = entries.filter(({ route }) => route in screens);
-  return ofArea.findLast(({ route }) => routes.some(({ name }) => name === route)) ?? ofArea[0] ?? home;
+  const candidates = ofArea.length > 0 ? ofArea : entries;
+  return candidates.findLast(({ route }) => routes.some(({ name }) => name === route)) ?? ofArea[0] ?? home;
 }
 
 function SideBarLayout({ state, navigation, children }: Props) {

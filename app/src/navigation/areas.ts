@@ -5,6 +5,7 @@ import { feesArea } from '../screens/fees/area';
 import { gradesArea } from '../screens/grades/area';
 import { guidanceArea } from '../screens/guidance/area';
 import { healthArea } from '../screens/health/area';
+import { importsArea } from '../screens/imports/area';
 import { libraryArea } from '../screens/library/area';
 import { schoolArea } from '../screens/school/area';
 import { studentsArea } from '../screens/students/area';
@@ -22,4 +23,5 @@ export const areas: (Omit<AppArea<object>, 'screens'> & { screens: Record<string
   announcementsArea,
   schoolArea,
   accountsArea,
+  importsArea,
 ];

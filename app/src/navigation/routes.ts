@@ -7,6 +7,7 @@ import type { FeeRoutes } from '../screens/fees/area';
 import type { GradeRoutes } from '../screens/grades/area';
 import type { GuidanceRoutes } from '../screens/guidance/area';
 import type { HealthRoutes } from '../screens/health/area';
+import type { ImportRoutes } from '../screens/imports/area';
 import type { LibraryRoutes } from '../screens/library/area';
 import type { SchoolRoutes } from '../screens/school/area';
 import type { StudentRoutes } from '../screens/students/area';
@@ -25,6 +26,7 @@ export type Routes = {
   GradeRoutes &
   GuidanceRoutes &
   HealthRoutes &
+  ImportRoutes &
   LibraryRoutes &
   SchoolRoutes &
   StudentRoutes;

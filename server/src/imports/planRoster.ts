@@ -59,7 +59,11 @@ function planLearner({ language }: Call, learner: Learner, stored?: StoredStuden
     placement:
       sections && sectionId && section !== oldSection ? { yearId: sections.yearId, sectionId } : undefined,
   };
-  return { row: previewRow(listName(student), details, stored ? changes : null), write };
+  return {
+    row: previewRow(listName(student), details, stored ? changes : null),
+    write,
+    hasNewLogin: !!was && was.studentNo !== now.studentNo,
+  };
 }
 
 export async function planRoster(call: Call, { entries }: ReadingOf<'students'>): Promise<Plan> {
@@ -76,6 +80,7 @@ export async function planRoster(call: Call, { entries }: ReadingOf<'students'>)
     );
 
   const batches: Plan['batches'] = sections ? [{ rows: [], save: sections.save }] : [];
+  let newLogins = 0;
   for (const batch of batchesOf(matched, BATCH_ROWS)) {
     const stored = await readStored(
       call,
@@ -85,10 +90,14 @@ export async function planRoster(call: Call, { entries }: ReadingOf<'students'>)
       planLearner(call, entry, stored.get(student?.studentId ?? ''), sections),
     );
     const writes = planned.filter(({ row }) => row.outcome !== 'unchanged').map(({ write }) => write);
+    newLogins += planned.filter(({ hasNewLogin }) => hasNewLogin).length;
     batches.push({ rows: planned.map(({ row }) => row), save: () => saveRoster(call, writes) });
   }
 
-  const count = matched.filter(({ entry, student }) => !student && !entry.section).length;
-  const unplaced = count > 0 ? [importWordsIn(call.language)('unplaced', { count })] : [];
-  return { batches, badCells, notes: [...(sections?.notes ?? []), ...unplaced] };
+  const t = importWordsIn(call.language);
+  const notes = [...(sections?.notes ?? [])];
+  const unplaced = matched.filter(({ entry, student }) => !student && !entry.section).length;
+  if (unplaced > 0) notes.push(t('unplaced', { count: unplaced }));
+  if (newLogins > 0) notes.push(t('newLogins', { count: newLogins }));
+  return { batches, badCells, notes };
 }

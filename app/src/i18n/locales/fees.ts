@@ -123,6 +123,8 @@ export const fees = {
 
   billing: ['Bill many', 'Maramihang singil'],
   billingCaption: ['A section or grade level', 'Isang seksyon o baitang'],
+  opening: ['Opening balances', 'Panimulang balanse'],
+  openingCaption: ['Import them from a file', 'I-import mula sa file'],
   granting: ['Subsidy or discount', 'Subsidiya o diskuwento'],
   grantingCaption: ['For many students at once', 'Para sa maraming mag-aaral'],
   audience: ['Students', 'Mga mag-aaral'],

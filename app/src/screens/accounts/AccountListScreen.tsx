@@ -35,11 +35,25 @@ export function AccountListScreen() {
           label={t('accounts.studentAccounts')}
           onPress={() => navigation.navigate('StudentList')}
         />
-        <Button
-          icon="plus"
-          label={t('accounts.addStaff')}
-          onPress={() => navigation.navigate('AccountForm', {})}
-        />
+        <Row>
+          <Button
+            kind="soft"
+            icon="id-card"
+            label={t('imports.slips')}
+            onPress={() => navigation.navigate('SignInSlips', { group: 'staff' })}
+          />
+          <Button
+            kind="soft"
+            icon="file-import"
+            label={t('imports.import')}
+            onPress={() => navigation.navigate('ImportStaff')}
+          />
+          <Button
+            icon="plus"
+            label={t('accounts.addStaff')}
+            onPress={() => navigation.navigate('AccountForm', {})}
+          />
+        </Row>
       </Row>
     </>
   );

@@ -16,6 +16,7 @@ const reports = [
 const bulkWork = [
   ['BulkBilling', 'file-invoice', 'info', 'billing'],
   ['BulkGrant', 'hand-holding-heart', 'accent', 'granting'],
+  ['ImportBalances', 'file-import', 'neutral', 'opening'],
 ] as const;
 
 export function FeesHubScreen() {

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { schoolApi, sectionsApi, subjectsApi } from '@talaan/core/school/api';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { IconSquare } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { allOf, useRead } from '../../hooks/useRead';
@@ -72,6 +74,22 @@ export function SetupChecklist() {
           />
         ))}
       </ListCard>
+      <Row>
+        <Button
+          kind="soft"
+          icon="file-import"
+          label={t('imports.importStudents')}
+          onPress={() => navigation.navigate('ImportStudents')}
+        />
+        {mayAddStaff && (
+          <Button
+            kind="soft"
+            icon="file-import"
+            label={t('imports.importStaff')}
+            onPress={() => navigation.navigate('ImportStaff')}
+          />
+        )}
+      </Row>
     </Section>
   );
 }

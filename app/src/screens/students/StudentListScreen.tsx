@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { FindStudentScreen } from '../../components/editor/FindStudentScreen';
+import { Row } from '../../components/Row';
 import { useMay } from '../../hooks/useSession';
 import { RosterButton } from '../printing/RosterButton';
 
@@ -16,11 +17,25 @@ export function StudentListScreen() {
       SectionAction={RosterButton}
       actions={
         useMay('students.write') && (
-          <Button
-            icon="plus"
-            label={t('students.add')}
-            onPress={() => navigation.navigate('StudentEditor', {})}
-          />
+          <Row>
+            <Button
+              kind="soft"
+              icon="id-card"
+              label={t('imports.slips')}
+              onPress={() => navigation.navigate('SignInSlips', {})}
+            />
+            <Button
+              kind="soft"
+              icon="file-import"
+              label={t('imports.import')}
+              onPress={() => navigation.navigate('ImportStudents')}
+            />
+            <Button
+              icon="plus"
+              label={t('students.add')}
+              onPress={() => navigation.navigate('StudentEditor', {})}
+            />
+          </Row>
         )
       }
     />
