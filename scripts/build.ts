@@ -7,6 +7,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 
 import serverPackage from '../server/package.json' with { type: 'json' };
+import { addPrecaching } from './serviceWorker';
 
 async function replaceFolder(folder: string, source: string) {
   await rm(folder, { recursive: true, force: true });
@@ -66,6 +67,7 @@ await buildServer();
 if (process.argv[2] !== 'server') {
   await lockDependencies();
   await buildWebApp();
+  await addPrecaching('dist/web');
   await precompress();
 }
 console.log('Built dist/.');

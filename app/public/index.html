@@ -8,6 +8,9 @@
     />
     <meta name="theme-color" content="#6431D0" />
     <meta name="description" content="Your school records, in one place" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="icon" href="/icon-192.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 
 import type { Api } from './api/api';
+import type { PushChannel } from './notifications/pushChannel';
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null> | string | null;
@@ -18,10 +19,14 @@ export interface DeviceStorage {
   forgetSession(): Promise<void>;
 }
 
-/** What an entry point hands to the app. */
-export interface Services {
+export interface SessionServices {
   api: Api;
   storage: DeviceStorage;
+}
+
+/** What an entry point hands to the app. */
+export interface Services extends SessionServices {
+  push: PushChannel;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,11 +1,12 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { fakeServer } from '../../dev/fixtures/fakeServer';
+import { localPush } from '../../dev/fixtures/localPush';
 import { App } from '../App';
 import { useSessionStore } from '../src/stores/session';
 import { useSettings } from '../src/stores/settings';
 
-function memoryStorage() {
+export function memoryStorage() {
   const items = new Map();
   const store = {
     getItem: async (key) => items.get(key) ?? null,
@@ -23,7 +24,7 @@ function memoryStorage() {
 }
 
 /** Starts the app as a phone would, on the fake server. Pass earlier services to start it again. */
-export function startApp(services = { api: fakeServer(), storage: memoryStorage() }) {
+export function startApp(services = { api: fakeServer(), storage: memoryStorage(), push: localPush() }) {
   useSessionStore.setState(useSessionStore.getInitialState());
   useSettings.setState(useSettings.getInitialState());
   render(<App services={services} />);

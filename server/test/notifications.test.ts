@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { PassThrough, Writable } from 'node:stream';
 
 import { accountsApi, authApi } from '@talaan/core/accounts/api';
 import { announcementsApi } from '@talaan/core/announcements/api';
+import { paymentsApi } from '@talaan/core/fees/records';
 import { gradesApi } from '@talaan/core/grades/api';
 import { notificationsApi, UNATTENDED_HEADER } from '@talaan/core/notifications/api';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -28,6 +30,14 @@ const newsFor = async (who, after) => (await who.call(notificationsApi.news, { a
 const post = (title, fields, { admin } = school) =>
   admin.call(announcementsApi.create, { title, body: 'Details', ...fields });
 const register = (who) => who.call(notificationsApi.registerDevice, { pushToken: 'a', platform: 'android' });
+const bareNews = (kind) => ({
+  seq: expect.any(Number),
+  kind,
+  count: 1,
+  yearId: school.year.id,
+  announcementId: null,
+  title: null,
+});
 
 async function newDevice({ credentials }) {
   const device = await school.signIn(credentials);
@@ -78,24 +88,26 @@ test('a new device hears nothing old, and after a gap hears the rest once, as on
 });
 
 test('a lock tells its student, with no score, and a draft or an unlock tells nobody', async () => {
-  const { student, classmate, mathClass, musicClass, registrar, year } = school;
+  const { student, classmate, mathClass, musicClass, registrar } = school;
   const [device, other] = await Promise.all([newDevice(student), newDevice(classmate)]);
   await school.enterScores(musicClass, student, [91], { lock: false });
   expect(await newsFor(device)).toBeNull();
 
   await school.enterScores(mathClass, student, [87]);
   await registrar.call(gradesApi.unlock, { classId: mathClass.id, quarter: 1, reason: 'A slip' });
-  expect(await newsFor(device)).toEqual({
-    seq: expect.any(Number),
-    kind: 'grades',
-    count: 1,
-    yearId: year.id,
-    announcementId: null,
-    title: null,
-  });
+  expect(await newsFor(device)).toEqual(bareNews('grades'));
   expect(await newsFor(other)).toBeNull();
   await post('Also this');
   expect(await newsFor(device)).toMatchObject({ kind: 'mixed', count: 2 });
+});
+
+test('a payment that is sent twice tells its student once, with no amount', async () => {
+  const [device, other] = await Promise.all([newDevice(school.student), newDevice(school.classmate)]);
+  const payment = { id: randomUUID(), studentId: school.student.id, amount: 123_400 };
+  await school.cashier.call(paymentsApi.create, payment);
+  await school.cashier.call(paymentsApi.create, payment);
+  expect(await newsFor(device)).toEqual(bareNews('payment'));
+  expect(await newsFor(other)).toBeNull();
 });
 
 test('news that is slow to commit is not passed over', async () => {

@@ -15,6 +15,8 @@ export interface SendOptions<Reply> {
   token?: string;
   /** The copy at hand. It is given back if nothing has changed. */
   cached?: Answer<Reply>;
+  /** The user didn't ask for it. */
+  unattended?: boolean;
 }
 
 export interface Api {

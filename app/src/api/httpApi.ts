@@ -1,6 +1,7 @@
 import { requestOf } from '@talaan/core/api/endpoint';
 import { errorReply } from '@talaan/core/api/errors';
 import { fileOf } from '@talaan/core/api/files';
+import { UNATTENDED_HEADER } from '@talaan/core/notifications/api';
 import axios, { type AxiosRequestConfig } from 'axios';
 
 import { ApiError, TIMEOUT_MS, type Api } from './api';
@@ -21,12 +22,13 @@ export function httpApi(baseURL: string): Api {
   return {
     address: baseURL,
 
-    async send(endpoint, sent, { language, token, cached }) {
+    async send(endpoint, sent, { language, token, cached, unattended }) {
       const { method, url, body } = requestOf(endpoint, sent);
       const headers = {
         'Accept-Language': language,
         Authorization: token && `Bearer ${token}`,
         'If-None-Match': cached?.etag,
+        ...(unattended && { [UNATTENDED_HEADER]: '1' }),
       };
       const response = await http
         .request({

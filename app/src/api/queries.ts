@@ -30,9 +30,10 @@ export function createQueryClient(keepForMs: number): QueryClient {
       queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: keepForMs },
     },
     queryCache: new QueryCache({
-      onError({ status, reply }, { queryKey }) {
+      onError({ status, reply }, query) {
+        if (!query.isActive()) return;
         // The account's roles may have changed, or its password may be due.
-        if (status === 403 && queryKey[0] !== authApi.me.path) {
+        if (status === 403 && query.queryKey[0] !== authApi.me.path) {
           void client.invalidateQueries({ queryKey: queryKeyOf(authApi.me) });
         }
         if (status >= 500) {

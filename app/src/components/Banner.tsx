@@ -13,17 +13,17 @@ const icons = {
   danger: 'exclamation-circle',
 };
 
-interface Props extends Pick<ViewProps, 'style'> {
+interface Props extends Pick<ViewProps, 'style' | 'role'> {
   tone: keyof typeof icons;
   message: string;
   trailing?: ReactNode;
   children?: ReactNode;
 }
 
-export function Banner({ tone, message, trailing, children, style }: Props) {
+export function Banner({ tone, message, trailing, children, style, role }: Props) {
   const backgroundColor = useTheme()[tone].tint;
   return (
-    <View role={tone === 'info' ? undefined : 'alert'} style={[styles.banner, { backgroundColor }, style]}>
+    <View role={tone === 'info' ? role : 'alert'} style={[styles.banner, { backgroundColor }, style]}>
       <Icon name={icons[tone]} tone={tone} />
       <View style={styles.words}>
         <Text tone={tone}>{message}</Text>

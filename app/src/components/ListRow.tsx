@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  /** The title is not bold. */
+  plain?: boolean;
   body?: string | null;
   detail?: string | null;
   leading?: ReactNode;
@@ -16,13 +18,13 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
-export function ListRow({ title, body, detail, leading, trailing, onPress }: ListRowProps) {
+export function ListRow({ title, plain, body, detail, leading, trailing, onPress }: ListRowProps) {
   const content = (
     <>
       {leading}
       <Row style={styles.middle}>
         <View style={styles.words}>
-          <Text variant="strong">{title}</Text>
+          <Text variant={plain ? 'body' : 'strong'}>{title}</Text>
           {!!body && <Text>{body}</Text>}
           {!!detail && <Text variant="caption">{detail}</Text>}
         </View>

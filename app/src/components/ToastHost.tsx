@@ -29,6 +29,7 @@ export function ToastHost() {
   return (
     <View style={[styles.layer, action && styles.pressable, { top: top + spacing.md }]}>
       <Banner
+        role="alert"
         tone={tone}
         message={message}
         style={styles.toast}

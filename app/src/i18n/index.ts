@@ -20,6 +20,7 @@ import { imports } from './locales/imports';
 import { library } from './locales/library';
 import { nextYear } from './locales/nextYear';
 import { printing } from './locales/printing';
+import { notifications } from './locales/notifications';
 import { school } from './locales/school';
 import { students } from './locales/students';
 
@@ -36,6 +37,7 @@ export const phrases = {
   home,
   imports,
   library,
+  notifications,
   nextYear,
   printing,
   school,

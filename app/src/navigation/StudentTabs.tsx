@@ -9,6 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useBackgroundSync } from '../hooks/useBackgroundSync';
+import { useNews } from '../notifications/useNews';
 import { AttendanceScreen } from '../screens/attendance/AttendanceScreen';
 import { FeesScreen } from '../screens/fees/FeesScreen';
 import { GradesScreen } from '../screens/grades/GradesScreen';
@@ -69,6 +71,9 @@ function TabBar({ state, navigation }: MaterialTopTabBarProps) {
 
 export function StudentTabs() {
   const { width } = useWindowDimensions();
+  // The tabs lie under every screen of a student's, so these last as long as the session.
+  useBackgroundSync();
+  useNews();
   return (
     <Tabs.Navigator
       tabBarPosition="bottom"

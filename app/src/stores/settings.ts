@@ -11,6 +11,7 @@ interface Settings {
   accent: AccentName;
   theme: (typeof themeChoices)[number];
   language: Language;
+  notifications: boolean;
   /** Null follows the school's active year. */
   selectedYearId: string | null;
   /** The last one used, to fill in at sign-in. */
@@ -21,6 +22,7 @@ export const useSettings = create<Settings>(() => ({
   accent: 'ube',
   theme: 'system',
   language: ['fil', 'tl'].includes(getLocales()[0]?.languageCode ?? '') ? 'fil' : 'en',
+  notifications: true,
   selectedYearId: null,
   schoolCode: '',
 }));

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 interface Toast {
   message: string;
-  tone: 'success' | 'warning' | 'danger';
+  tone: 'success' | 'info' | 'warning' | 'danger';
   action?: { label: string; onPress: () => void };
 }
 

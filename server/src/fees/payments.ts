@@ -8,6 +8,7 @@ import { findRepeat, insertRecord, lockRecord, updateRecord } from '../db/record
 import type { Db, Row } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import { route, type Call } from '../http/route';
+import { notify } from '../notifications/news';
 import { yearOfInvoice } from './invoices';
 import { holdBooks, keepMovesFunded, readYearBalances } from './ledgers';
 import { issueNumber } from './serialNumbers';
@@ -65,7 +66,7 @@ async function sharesOf({ db, caller }: Call, { studentId, invoiceId, yearId, am
   return shareOldestFirst(amount, await readYearBalances(db, { studentId }), caller.activeYearId);
 }
 
-async function apply(call: Call, payment: Payment): Promise<void> {
+async function apply(call: Call, payment: Payment) {
   const { id: paymentId, studentId, invoiceId } = payment;
   const shares = (await sharesOf(call, payment)).map((share) => ({
     ...share,
@@ -74,6 +75,7 @@ async function apply(call: Call, payment: Payment): Promise<void> {
     invoiceId,
   }));
   await insertMany(call.db, 'paymentShares', shares).execute();
+  return shares;
 }
 
 async function withdraw(db: Db, { id, studentId }: Payment): Promise<void> {
@@ -90,7 +92,8 @@ async function takePayment(call: Call, fields: PaymentFields): Promise<Payment> 
     cashierId: call.caller.id,
     recordedAt: call.now.toISOString(),
   });
-  await apply(call, payment);
+  const shares = await apply(call, payment);
+  await notify(call.db, [{ kind: 'payment', studentId: payment.studentId, yearId: shares.at(-1)?.yearId }]);
   return payment;
 }
 

@@ -15,6 +15,7 @@ interface Props<Create extends Endpoint> {
   /** From `recordEndpoints`. Without `remove` there is no Delete. */
   api: { create: Create; update: Endpoint; remove?: Endpoint };
   title: string;
+  submitLabel?: string;
   /** Missing for a new record. */
   id: string | undefined;
   /** The list that holds the record. */
@@ -51,6 +52,7 @@ export function RecordScreen<Create extends Endpoint>(props: Props<Create>) {
     <FormScreen
       form={form}
       title={title}
+      submitLabel={props.submitLabel}
       subtitle={student && listName(student)}
       read={record}
       actions={

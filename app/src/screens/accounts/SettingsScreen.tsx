@@ -16,12 +16,13 @@ import { themeChoices, useSettings } from '../../stores/settings';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { AccentPicker } from './AccentPicker';
 import { LanguagePicker } from './LanguagePicker';
+import { NotificationSettings } from './NotificationSettings';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, login, school } = useMe();
-  const { signOut } = useSession();
+  const { isStudent, signOut } = useSession();
   const chosenTheme = useSettings((settings) => settings.theme);
 
   return (
@@ -44,6 +45,7 @@ export function SettingsScreen() {
           </Field>
         </Card>
       </Section>
+      {isStudent && <NotificationSettings />}
       <Section title={t('accounts.account')}>
         <ListCard>
           <ListRow leading={<Initials name={name} />} title={name} detail={dotted(login, school.name)} />

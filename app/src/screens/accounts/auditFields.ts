@@ -4,6 +4,7 @@ import { formatShort } from '@talaan/core/common/numbers';
 import type { Enrollment, Student } from '@talaan/core/students/api';
 import { t, type ParseKeys } from 'i18next';
 
+import { announcementAuditFields } from '../announcements/auditFields';
 import { attendanceAuditFields } from '../attendance/auditFields';
 import { feeAuditFields } from '../fees/auditFields';
 import { guidanceAuditFields } from '../guidance/auditFields';
@@ -18,6 +19,7 @@ type AuditField = ParseKeys | [label: ParseKeys, describe: (value: never) => str
 export type AuditFields = Record<string, Record<string, AuditField>>;
 
 export const auditFields: AuditFields = {
+  ...announcementAuditFields,
   ...attendanceAuditFields,
   ...feeAuditFields,
   ...guidanceAuditFields,

@@ -44,7 +44,7 @@ export function DashboardScreen() {
             <LibraryTile glance={dashboard.library} />
           </TileGrid>
           <FeesOfOtherYears glance={dashboard.fees} />
-          <LatestAnnouncements />
+          <LatestAnnouncements glance={dashboard.announcements} />
         </>
       )}
     </Screen>
