@@ -1,4 +1,4 @@
-import { feesApi } from '@talaan/core/fees/api';
+import { feesApi, type FeesGlance } from '@talaan/core/fees/api';
 
 import { useRead } from '../../hooks/useRead';
 import { useMe } from '../../hooks/useSession';
@@ -20,4 +20,18 @@ export function useFeeAccount({ studentId, yearId }: Partial<FeeFormParams> = {}
 export function useYearLabel() {
   const { years } = useMe();
   return (yearId: string) => years.find(({ id }) => id === yearId)?.label ?? '';
+}
+
+/** Gives every year's balance, oldest first, from the account of one. */
+export function useYearBalances() {
+  const { years } = useMe();
+  return ({ balance, otherYears }: FeesGlance, yearId: string | undefined) =>
+    years
+      .map(({ id, label, active }) => ({
+        yearId: id,
+        label,
+        active,
+        balance: id === yearId ? balance : (otherYears.find((other) => other.yearId === id)?.balance ?? 0),
+      }))
+      .reverse();
 }

@@ -1,3 +1,4 @@
+import { sumOf } from '@talaan/core/common/numbers';
 import type { FeeAccount, InstallmentStanding, Invoice } from '@talaan/core/fees/api';
 import { formatPesos } from '@talaan/core/fees/words';
 import { t } from 'i18next';
@@ -33,6 +34,14 @@ function dueLine(format: Format, dueDate: string, left: number, whole: number): 
   );
 }
 
+function settlementFacts(amount: number, due: number, left: number): FeeItem['facts'] {
+  return [
+    [t('fees.adjusted'), due < amount && formatPesos(due - amount)],
+    [t('fees.covered'), left < due && formatPesos(left - due)],
+    [t('fees.left'), formatPesos(left)],
+  ];
+}
+
 function installmentItem(format: Format, invoice: Invoice, installment: InstallmentStanding): FeeItem {
   const { seq, dueDate, amount, due, left, status } = installment;
   const { description, installments } = invoice;
@@ -49,8 +58,7 @@ function installmentItem(format: Format, invoice: Invoice, installment: Installm
       [t('fees.dueDate'), format.date(dueDate)],
       [t('fees.invoiceNo'), invoice.number],
       [t('fees.invoiced'), due < amount && formatPesos(amount)],
-      [t('fees.adjusted'), due < amount && formatPesos(due - amount)],
-      [t('fees.left'), formatPesos(left)],
+      ...settlementFacts(amount, due, left),
     ],
   };
 }
@@ -58,7 +66,7 @@ function installmentItem(format: Format, invoice: Invoice, installment: Installm
 function invoiceItem(format: Format, invoice: Invoice): FeeItem {
   const { id, description, amount, left, installments } = invoice;
   const isSplit = installments.length > 1;
-  const next = installments.find((one) => one.left > 0) ?? invoice;
+  const due = sumOf(installments, (one) => one.due);
   return {
     id,
     title: description,
@@ -67,14 +75,14 @@ function invoiceItem(format: Format, invoice: Invoice): FeeItem {
           t('fees.inInstallments', { number: installments.length }),
           left > 0 && t('fees.leftOf', { amount: formatPesos(left) }),
         )
-      : dueLine(format, next.dueDate, left, amount),
+      : dueLine(format, invoice.dueDate, left, amount),
     amount,
     chip: statusChip(invoice.status),
     facts: [
       [t('fees.invoiceNo'), invoice.number],
       [t('fees.issuedOn'), format.date(invoice.issuedOn)],
       [t(isSplit ? 'fees.lastDueDate' : 'fees.dueDate'), format.date(invoice.dueDate)],
-      [t('fees.left'), formatPesos(left)],
+      ...settlementFacts(amount, due, left),
     ],
     schedule: isSplit ? installments.map((one) => installmentItem(format, invoice, one)) : undefined,
   };

@@ -22,7 +22,7 @@ const dateAfter = (first: string, months: number) =>
 
 /** Keeps a form's installments following its amount and first due date, until the user types their own. */
 export function useSchedule() {
-  const { fields } = useOwnForm();
+  const { fields, shown } = useOwnForm();
   const { fields: rows, replace } = useFieldArray({ control: fields.control, name: 'installments' });
   const [monthsApart, setMonthsApart] = useState(1);
   const [datesFollow, setDatesFollow] = useState(false);
@@ -44,6 +44,13 @@ export function useSchedule() {
       } else if (name?.endsWith('.dueDate')) setDatesFollow(false);
     }).unsubscribe;
   }, [fields, monthsApart, datesFollow]);
+
+  // These have no input of their own, yet must be kept when a save meets someone else's change.
+  const implied = rows.length === 1 ? 'installments.0.amount' : 'installments';
+  useEffect(() => {
+    shown.add(implied);
+    return () => void shown.delete(implied);
+  }, [shown, implied]);
 
   function split(count: number, months = monthsApart) {
     const { amount, installments } = fields.getValues();

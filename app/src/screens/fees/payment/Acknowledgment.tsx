@@ -1,3 +1,4 @@
+import type { FeesGlance } from '@talaan/core/fees/api';
 import type { Receipt } from '@talaan/core/fees/records';
 import type { StudentIdentity } from '@talaan/core/students/api';
 import { fullName } from '@talaan/core/students/names';
@@ -14,8 +15,14 @@ import { themedStyles } from '../../../theme/useTheme';
 import { AmountLine } from '../Amounts';
 import { useYearLabel } from '../useFeeAccount';
 
+interface Props {
+  receipt: Receipt;
+  student: StudentIdentity;
+  balances: FeesGlance['otherYears'];
+}
+
 /** The same on screen and on paper. */
-export function Acknowledgment({ receipt, student }: { receipt: Receipt; student: StudentIdentity }) {
+export function Acknowledgment({ receipt, student, balances }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -52,6 +59,18 @@ export function Acknowledgment({ receipt, student }: { receipt: Receipt; student
           />
         ))}
         <AmountLine strong label={t('fees.total')} amount={receipt.amount} />
+      </View>
+      <View style={styles.part}>
+        {balances.map(({ yearId, balance }) => (
+          <AmountLine
+            key={yearId}
+            label={t(balance < 0 ? 'fees.creditOn' : 'fees.balanceOn', {
+              year: yearLabel(yearId),
+              date: format.date(format.today()),
+            })}
+            amount={Math.abs(balance)}
+          />
+        ))}
       </View>
       <View style={styles.part}>
         <Facts

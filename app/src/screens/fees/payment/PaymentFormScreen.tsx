@@ -33,10 +33,12 @@ export function PaymentFormScreen({ studentId, yearId, id }: FeeFormParams) {
   const form = useScreenForm({
     schema: (id ? paymentsApi.update : paymentsApi.create).input,
     values: id ? receipt.data : { studentId, method: 'cash', paidOn: today },
-    save: (checked, { version }) =>
-      version
-        ? write(paymentsApi.update, { reason: t('fees.sentAgain'), ...checked, id: paymentId, version })
-        : write(paymentsApi.create, { ...checked, id: paymentId }),
+    save(checked, { version }) {
+      const sent = { ...checked, id: paymentId };
+      if (version) return write(paymentsApi.update, { reason: t('fees.sentAgain'), ...sent, version });
+      // The server says what today is, since an office computer's clock can be wrong.
+      return write(paymentsApi.create, { ...sent, paidOn: sent.paidOn === today ? null : sent.paidOn });
+    },
     afterSave: () => (id ? undefined : () => navigation.dispatch(replaceWith('Receipt', { id: paymentId }))),
   });
 

@@ -1,4 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
+import { feesApi } from '@talaan/core/fees/api';
 import { paymentsApi, type Receipt } from '@talaan/core/fees/records';
 import { studentsApi } from '@talaan/core/students/api';
 import { useState } from 'react';
@@ -9,11 +10,12 @@ import { Card } from '../../../components/Card';
 import { ReasonDialog } from '../../../components/form/ReasonDialog';
 import { Screen } from '../../../components/frame/Screen';
 import { Row } from '../../../components/Row';
-import { allOf, useRead } from '../../../hooks/useRead';
+import { allOf, mapRead, useRead } from '../../../hooks/useRead';
 import { useMay } from '../../../hooks/useSession';
 import { useWrite } from '../../../hooks/useWrite';
 import { useYear } from '../../../hooks/useYear';
 import { PrintedPage, usePrint } from '../../../platform/print';
+import { useYearBalances } from '../useFeeAccount';
 import { Acknowledgment } from './Acknowledgment';
 
 function Corrections({ receipt: { id, studentId, shares } }: { receipt: Receipt }) {
@@ -50,12 +52,14 @@ export function ReceiptScreen({ id }: { id: string }) {
   const navigation = useNavigation();
   const print = usePrint();
   const mayWrite = useMay('fees.write');
+  const { yearId } = useYear();
   const receipt = useRead(paymentsApi.read, { id });
   const studentId = receipt.data?.studentId ?? '';
-  const student = useRead(
-    studentsApi.identity,
-    { id: studentId, yearId: useYear().yearId },
-    { enabled: !!studentId },
+  const student = useRead(studentsApi.identity, { id: studentId, yearId }, { enabled: !!studentId });
+  const balancesOf = useYearBalances();
+  const balances = mapRead(
+    useRead(feesApi.account, { studentId, yearId }, { enabled: !!studentId }),
+    (account) => balancesOf(account, yearId).filter(({ active, balance }) => active || balance !== 0),
   );
   const startOver = () =>
     navigation.dispatch(
@@ -66,7 +70,7 @@ export function ReceiptScreen({ id }: { id: string }) {
     <Screen
       title={t('fees.one_payments')}
       subtitle={receipt.data && t('fees.receiptOf', { receiptNo: receipt.data.receiptNo })}
-      read={allOf({ receipt, student })}
+      read={allOf({ receipt, student, balances })}
       footer={
         <Row align="end">
           <Button autoFocus icon="print" label={t('fees.print')} onPress={print} />

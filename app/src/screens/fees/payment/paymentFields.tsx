@@ -10,23 +10,12 @@ import { Select } from '../../../components/Select';
 import { dotted, useFormat } from '../../../hooks/useFormat';
 import { useMe } from '../../../hooks/useSession';
 import { AmountLine } from '../Amounts';
+import { useYearBalances } from '../useFeeAccount';
 
 interface Props {
   account: FeeAccount;
   /** The account's year. */
   yearId: string;
-}
-
-function useYearsOldestFirst({ account, yearId }: Props) {
-  const balances = [...account.otherYears, { yearId, balance: account.balance }];
-  return useMe()
-    .years.map(({ id, label, active }) => ({
-      yearId: id,
-      label,
-      active,
-      balance: balances.find((one) => one.yearId === id)?.balance ?? 0,
-    }))
-    .reverse();
 }
 
 /** Each includes what earlier years owe, since that is paid first. */
@@ -36,7 +25,7 @@ export function SuggestedAmounts(props: Props) {
   const { fields } = useOwnForm();
   const typed = useFieldValue<number | null>('amount');
   const { overdue, nextDue } = props.account;
-  const years = useYearsOldestFirst(props);
+  const years = useYearBalances()(props.account, props.yearId);
   const debtOf = (some: typeof years) => sumOf(some, ({ balance }) => Math.max(0, balance));
   const late =
     overdue +
@@ -101,7 +90,9 @@ export function PaymentShares(props: Props) {
   const { language } = useFormat();
   const amount = useFieldValue('amount');
   const chosenId = useFieldValue<string | null>('yearId');
-  const years = useYearsOldestFirst(props).filter(({ yearId }) => !chosenId || yearId === chosenId);
+  const years = useYearBalances()(props.account, props.yearId).filter(
+    ({ yearId }) => !chosenId || yearId === chosenId,
+  );
   if (typeof amount !== 'number') return null;
 
   const creditYearId = chosenId ?? years.find(({ active }) => active)?.yearId ?? props.yearId;

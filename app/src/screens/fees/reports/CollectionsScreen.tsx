@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { date as realDate } from '@talaan/core/common/fields';
 import { feesApi, type Takings } from '@talaan/core/fees/api';
 import { paymentMethods } from '@talaan/core/fees/records';
 import { formatPesos } from '@talaan/core/fees/words';
@@ -10,42 +9,29 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, ListCard } from '../../../components/Card';
 import { DownloadButton } from '../../../components/DownloadButton';
-import { Field } from '../../../components/form/Field';
 import { Screen } from '../../../components/frame/Screen';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { dotted, useFormat } from '../../../hooks/useFormat';
 import { useRead } from '../../../hooks/useRead';
-import { DateTimeInput } from '../../../platform/DateTimeInput';
+import { DayPicker } from '../../attendance/calendar/DayPicker';
 import { AmountLine, LeadFigure, RowAmount } from '../Amounts';
 
 export function CollectionsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const [typed, setTyped] = useState<string | null>(format.today);
-  const date = realDate.safeParse(typed).data ?? format.today();
+  const [date, setDate] = useState(format.today);
   const methodsOf = ({ byMethod }: Takings) =>
-    paymentMethods.map(
-      (method) => byMethod[method] > 0 && `${t(`fees.method_${method}`)} ${formatPesos(byMethod[method])}`,
-    );
+    paymentMethods
+      .filter((method) => byMethod[method] > 0)
+      .map((method) => `${t(`fees.method_${method}`)} ${formatPesos(byMethod[method])}`);
 
   return (
     <Screen
       title={t('fees.collections')}
-      subtitle={format.date(date)}
+      headerAction={<DayPicker date={date} onChange={setDate} />}
       read={useRead(feesApi.collections, { date })}
-      top={
-        <Field label={t('fees.date')}>
-          <DateTimeInput
-            mode="date"
-            label={t('fees.date')}
-            value={typed}
-            shown={format.date(date)}
-            onChange={setTyped}
-          />
-        </Field>
-      }
       empty={{
         when: ({ receipts }) => receipts.length === 0,
         icon: 'cash-register',
@@ -69,7 +55,9 @@ export function CollectionsScreen() {
                 <ListRow
                   key={cashier.id}
                   title={cashier.name}
-                  detail={dotted(t('fees.receiptCount', { count: cashier.count }), ...methodsOf(cashier))}
+                  detail={[t('fees.receiptCount', { count: cashier.count }), ...methodsOf(cashier)].join(
+                    '\n',
+                  )}
                   trailing={<RowAmount amount={cashier.total} />}
                 />
               ))}

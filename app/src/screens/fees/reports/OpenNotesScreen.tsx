@@ -8,7 +8,7 @@ import { ListCard } from '../../../components/Card';
 import { Screen } from '../../../components/frame/Screen';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
-import { dotted, useFormat } from '../../../hooks/useFormat';
+import { useFormat } from '../../../hooks/useFormat';
 import { useRead } from '../../../hooks/useRead';
 import { useMay } from '../../../hooks/useSession';
 import { RowAmount } from '../Amounts';
@@ -26,10 +26,10 @@ function NoteRow({
   return (
     <ListRow
       title={listName(student)}
-      detail={dotted(
+      detail={[
         t('fees.promisedFor', { date: format.date(promisedDate) }),
         balance > 0 ? t('fees.balanceOf', { amount: formatPesos(balance) }) : t('fees.nothingToPay'),
-      )}
+      ].join('\n')}
       trailing={<RowAmount amount={amount} chip={statusChip(status)} />}
       onPress={() =>
         mayWrite
