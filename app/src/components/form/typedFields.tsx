@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { hasMouse } from '../../platform/page';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Input, type InputProps } from '../Input';
@@ -19,11 +20,14 @@ const keyboards = {
   phone: { inputMode: 'tel' },
 } as const;
 
+// At a computer the focus stays, so that Enter sends a failed save again.
+const blurOnSubmit = hasMouse ? false : undefined;
+
 function inputPropsOf(
   { attach, invalid, readOnly, submit }: Omit<ReturnType<typeof useField>, 'onChange'>,
   label: string,
 ) {
-  return { ref: attach, invalid, readOnly, onSubmitEditing: submit, 'aria-label': label };
+  return { ref: attach, invalid, readOnly, blurOnSubmit, onSubmitEditing: submit, 'aria-label': label };
 }
 
 export function TextField({
