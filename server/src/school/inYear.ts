@@ -6,8 +6,5 @@ import { sql, type Expression } from 'kysely';
  */
 export function inYear(dateColumn: string, yearId: Expression<string> | string | null) {
   return sql<boolean>`(${yearId}::uuid is null or ${sql.ref(dateColumn)} <@ (
-    select span from (
-      select id, daterange(case when lag(id) over years is not null then starts_on end, lead(starts_on) over years) as span
-      from school_years window years as (order by starts_on)
-    ) as spans where id = ${yearId}))`;
+    select daterange(first_day, last_day, '[]') from year_spans where year_id = ${yearId}))`;
 }
