@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { writeForms } from '../src/files/forms';
 import { inWorker } from '../src/workers';
-import { rowsOf, sheetOf } from './support/files';
+import { pagesOf, rowsOf, sheetOf } from './support/files';
 
 test('a workbook keeps text as text, and gives money and dates as numbers', async () => {
   const texts = ['=1+1', '+63 917', '-', '@home', '007', '1e5', '<b>&amp;', 'Niña “N”', '_x0041_', 'a\nb'];
@@ -22,4 +23,12 @@ test('a workbook keeps text as text, and gives money and dates as numbers', asyn
   ]);
   const { A2, B2 } = sheetOf({ content });
   expect([A2.t, A2.f, A2.z, B2.t, B2.v]).toEqual(['s', undefined, '@', 'n', 1250.5]);
+});
+
+test('one PDF’s text doesn’t depend on what the PDFs before it held', async () => {
+  // The files share one parsed font, in which Ñ is drawn from the glyph of N.
+  for (const footer of ['Ñ É ₱', 'N E P']) {
+    const content = await writeForms({ title: 'A', language: 'en', forms: [{ footer, tables: [] }] });
+    expect(await pagesOf({ content })).toEqual([`${footer} · 1`]);
+  }
 });

@@ -1,17 +1,25 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 
 import type { Language } from '@talaan/core/common/phrases';
+import { create } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 export type Pdf = PDFKit.PDFDocument;
 
 // Noto Sans (Open Font License) has ₱, which PDF's built-in fonts lack.
+export const fonts = { regular: '400Regular', bold: '700Bold' };
+
+// Parsing a font takes longer than drawing a page, so all of a thread's files share the result.
 const { resolve } = createRequire(import.meta.url);
-export const fonts = {
-  regular: resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-  bold: resolve('@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf'),
-};
+const parsedFonts = Object.values(fonts).map((name) => ({
+  name,
+  // PDFKit takes a parsed font, though its published types don't say so.
+  font: create(
+    readFileSync(resolve(`@expo-google-fonts/noto-sans/${name}/NotoSans_${name}.ttf`)),
+  ) as unknown as Buffer,
+}));
 
 /** Greys only, for an office printer. */
 export const ink = { text: '#000000', muted: '#555555', rule: '#999999', shade: '#EEEEEE' };
@@ -27,13 +35,13 @@ export function writePdf(
   const pdf = new PDFDocument({
     size: [page.width, page.height],
     margin: page.margin,
-    font: fonts.regular,
     autoFirstPage: false,
     lang: language,
     displayTitle: true,
     info: { Title: title, Creator: 'Talaan' },
   });
-  draw(pdf);
+  for (const { name, font } of parsedFonts) pdf.registerFont(name, font);
+  draw(pdf.font(fonts.regular));
   pdf.end();
   return buffer(pdf);
 }

@@ -77,11 +77,13 @@ export function ArrearsScreen() {
                 value={open ? openName : ''}
                 onChange={setOpenName}
               />
-              <DownloadButton
-                label={t('printing.saveSheet')}
-                endpoint={printingApi.arrears}
-                sent={{ yearId }}
-              />
+              {!open && (
+                <DownloadButton
+                  label={t('printing.saveSheet')}
+                  endpoint={printingApi.arrears}
+                  sent={{ yearId }}
+                />
+              )}
             </Row>
             <Card>
               <LeadFigure label={t('fees.status_overdue')} figure={formatPesos(overdue + earlier)} />
