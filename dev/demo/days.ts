@@ -1,11 +1,12 @@
-import { differenceInCalendarDays, isWeekend, parseISO } from 'date-fns';
+import { isWeekend } from '@talaan/core/attendance/calendar';
+import { differenceInCalendarDays } from 'date-fns';
 
 import type { Random } from './random';
 import { shiftDate } from './structure';
 
 /** That day, or the Friday before if it falls on a weekend. */
 export function weekdayBy(date: string): string {
-  return isWeekend(parseISO(date)) ? weekdayBy(shiftDate(date, -1)) : date;
+  return isWeekend(date) ? weekdayBy(shiftDate(date, -1)) : date;
 }
 
 /** A weekday of the year, no later than `lastDay`. */

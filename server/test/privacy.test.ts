@@ -45,6 +45,8 @@ test('over every GET route and role, a marked note, finding and draft reach only
   await school.enterScores(school.mathClass, school.student, [61.37], { lock: false });
   for (const [endpoint] of requests.filter(([{ path }]) => path.endsWith('/:id')))
     requests.push([endpoint, { id: session.id }], [endpoint, { id: visit.id }]);
+  for (const kind of ['guidance_sessions', 'health_visits', 'grades'])
+    requests.push([auditApi.list, { kind }]);
 
   const readers = { note: new Set(), finding: new Set(), draft: new Set() };
   await Promise.all(
@@ -78,7 +80,7 @@ test('over every GET route and role, a marked note, finding and draft reach only
   const log = talaan.log.join('').replace(/"pid":\d+/g, '');
   expect(log).toContain('broken');
   for (const pattern of Object.values(marks)) expect(log + JSON.stringify(faults)).not.toMatch(pattern);
-});
+}, 180_000);
 
 describe('the audit log', () => {
   const confidential = Object.keys(recordKinds).filter((kind) => recordKinds[kind].confidential);

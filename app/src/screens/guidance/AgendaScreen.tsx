@@ -23,19 +23,23 @@ export function AgendaScreen() {
   const read = useRead(guidanceApi.agenda, {});
   const all = read.data ?? [];
   const mine = all.filter((session) => concerns(session, me.id));
+  const groups = agendaGroups
+    .map((group) => ({
+      group,
+      sessions: (showsAll ? all : mine).filter((session) => agendaGroup(session, format.today()) === group),
+    }))
+    .filter(({ group, sessions }) => group !== 'unclosed' || sessions.length > 0);
 
   return (
     <Screen title={t('guidance.agenda')} subtitle={format.date(format.today())} read={read}>
       {mine.length < all.length && (
         <Checkbox label={t('guidance.showAll')} checked={showsAll} onChange={setShowsAll} />
       )}
-      {agendaGroups.map((group) => (
+      {groups.map(({ group, sessions }) => (
         <RecordList
           key={group}
           title={t(`guidance.group_${group}`)}
-          records={(showsAll ? all : mine).filter(
-            (session) => agendaGroup(session, format.today()) === group,
-          )}
+          records={sessions}
           emptyText={t('guidance.noneHere')}
           rowOf={({ student, ...session }) => ({
             title: listName(student),
