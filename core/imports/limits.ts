@@ -1,5 +1,5 @@
 export const MAX_FILE_MEGABYTES = 10;
-export const MAX_UNPACKED_MEGABYTES = 50;
+export const MAX_UNPACKED_MEGABYTES = 40;
 export const MAX_ROWS = 20_000;
 
 export const MEGABYTE = 1024 * 1024;

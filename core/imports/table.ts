@@ -108,8 +108,6 @@ export function readTable<Field extends string>(sheets: Sheet[], layout: Layout<
       const { cells, rival } = cellsOf(row.cells, columns);
       const hasId = layout.required[0].anyOf.some((field) => /\d/.test(cells[field] ?? ''));
       const isWhole = hasId && lacking((field) => cells[field]).length === 0;
-      // A printed list numbers its empty lines too.
-      const isBlankLine = Object.keys(cells).length === 0 && !/\p{L}/u.test(texts.join());
       const headings = hasId ? undefined : headingsAt(rows, at);
 
       if (headings) {
@@ -124,7 +122,7 @@ export function readTable<Field extends string>(sheets: Sheet[], layout: Layout<
         inTable = false;
       } else if (!isWhole && (!inTable || isDivider(texts))) {
         caption = { ...caption, ...readCaption(texts) };
-      } else if (texts.some(withoutAsides) && !isBlankLine) {
+      } else if (texts.some(withoutAsides) && Object.keys(cells).length > 0) {
         // A whole row is read even under the signatures, so that nobody is left out unseen.
         inTable = true;
         lines.push({

@@ -9,7 +9,7 @@ type Tasks = typeof tasks;
 // The same path holds from server/src/, where tsx finds the .ts file, and from the bundle in dist/server/.
 const filename = new URL('workerTasks.js', import.meta.url).href;
 
-function threadPool(options: ConstructorParameters<typeof Piscina>[0]) {
+export function threadPool(options: ConstructorParameters<typeof Piscina>[0]) {
   // An idle thread doesn't keep the process alive, so the pool needs no closing.
   const pool = new Piscina({ minThreads: 0, idleTimeout: 30_000, ...options });
   // A thread that dies at work fails its task. One that dies idle is just replaced.
@@ -24,10 +24,4 @@ function threadPool(options: ConstructorParameters<typeof Piscina>[0]) {
 export const inWorker = threadPool({
   // One long task leaves a thread free for the short ones.
   maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)),
-});
-
-/** The same for users' files: one at a time, in a bounded heap. */
-export const inUploadWorker = threadPool({
-  maxThreads: 1,
-  resourceLimits: { maxOldGenerationSizeMb: 200, maxYoungGenerationSizeMb: 16 },
 });

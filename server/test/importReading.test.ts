@@ -329,6 +329,7 @@ describe('class lists', () => {
 test('a file past a limit, or that is no table, is refused', async () => {
   expect((await read(`ID;Name\n${'1;Go, Al\n'.repeat(20_001)}`)).fault).toBe('tooManyRows');
   expect((await read(workbookOf({ List: rosterRows(1) }).subarray(0, 900))).fault).toBe('unreadableFile');
+  expect((await read('%PDF-1.7\n\0\0\0')).fault).toBe('unreadableFile');
   expect((await read('')).fault).toBe('noLearners');
 
   const swollen = workbookOf({ List: rosterRows(1) });

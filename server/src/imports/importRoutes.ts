@@ -1,8 +1,6 @@
 import { createHash } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
-import { deserialize } from 'node:v8';
 
-import { importsApi, type Answers, type ImportKind, type Preview } from '@talaan/core/imports/api';
+import { importsApi, type ImportKind, type Preview } from '@talaan/core/imports/api';
 import { MAX_ROWS } from '@talaan/core/imports/limits';
 import { importWordsIn, type ImportWord } from '@talaan/core/imports/words';
 import PQueue from 'p-queue';
@@ -13,34 +11,14 @@ import { fileRoute } from '../http/fileRoute';
 import { Refusal } from '../http/refusal';
 import type { Call, Route } from '../http/route';
 import { slowRoute, type SlowCall } from '../http/slowRoute';
-import { inUploadWorker, inWorker } from '../workers';
+import { inWorker } from '../workers';
 import type { Plan } from './plan';
 import { saveWithProgress } from './progress';
 import type { ReadingOf } from './readImport';
-
-type Upload = Answers & { file: { arrayBuffer(): Promise<ArrayBuffer> } };
+import { readInThread, type Upload } from './readInThread';
 
 // However many arrive together, imports take a bounded share of the memory and of the database's connections.
 const importing = new PQueue({ concurrency: 2 });
-
-async function read<Kind extends ImportKind>(kind: Kind, { language, today }: SlowCall, upload: Upload) {
-  const { file, dateOrder, nameEnding } = upload;
-  const bytes = new Uint8Array(await file.arrayBuffer());
-  const result = await inUploadWorker('readUpload', {
-    kind,
-    bytes,
-    language,
-    today,
-    dateOrder,
-    nameEnding,
-  }).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? Refusal.at('file', 'tooManyCells') : error;
-  });
-  if (result.fault) throw Refusal.at('file', result.fault.code, result.fault.values);
-  const entries = [];
-  for (const batch of result.batches) entries.push(...(await setImmediate(deserialize(batch))));
-  return { bytes, content: { ...result.rest, entries } as ReadingOf<Kind> };
-}
 
 /** The preview, confirmation and template of one kind of file. */
 export function importRoutes<Kind extends ImportKind>(
@@ -56,7 +34,7 @@ export function importRoutes<Kind extends ImportKind>(
     use: (preview: Preview, plan: Plan) => Promise<Result>,
   ) {
     return importing.add(async () => {
-      const { bytes, content } = await read(kind, slow, upload);
+      const { bytes, content } = await readInThread(kind, slow, upload);
       return slow.transaction(async (call) => {
         await takeTurn(call.db, `import ${kind}`);
         const plan = await planOf(call, content);

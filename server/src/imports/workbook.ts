@@ -11,7 +11,10 @@ import yauzl from 'yauzl';
 
 /** Leaves room for titles, totals and signatures. */
 const MAX_FILLED_ROWS = MAX_ROWS * 2;
+const XLS_SIGNATURE = 'd0cf11e0';
 const MAX_COLUMNS = 256;
+/** More than any field takes, so a cell that was cut here is still refused as too long. */
+const LONGEST_CELL = 400;
 
 /** yauzl stops at an entry that unpacks to more than it declares, which the spreadsheet library doesn't check. */
 async function checkUnpackedSize(bytes: Buffer): Promise<void> {
@@ -41,7 +44,8 @@ function textOf(cell: CellObject | undefined, date1904?: boolean): string {
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^="(.*)"$/, '$1')
-    .normalize('NFC');
+    .normalize('NFC')
+    .slice(0, LONGEST_CELL);
 }
 
 function rowsOf(sheet: WorkSheet, date1904?: boolean): Sheet['rows'] {
@@ -96,7 +100,8 @@ export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
     });
 
   try {
-    if (!encoding && bytes.toString('latin1', 0, 2) === 'PK') await checkUnpackedSize(bytes);
+    // Whatever is neither text nor an .xls must be a sound archive, as an .xlsx is.
+    if (!encoding && bytes.toString('hex', 0, 4) !== XLS_SIGNATURE) await checkUnpackedSize(bytes);
     // Stopping early refuses a long file quickly. One that only has long gaps is read again to its end.
     const start = parse(MAX_FILLED_ROWS);
     const sheets = sheetsOf(start);
