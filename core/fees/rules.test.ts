@@ -59,6 +59,11 @@ describe('worked cases', () => {
     },
   );
 
+  test('an invoice that grows after its overpayment was moved away owes that again', () => {
+    const year = settled({ invoices: [invoice('a', 1500, 3)], payments: [money(1200, 'a')], moved: -300 });
+    expect(lefts(year)).toEqual([[0, 100, 500]]);
+  });
+
   test('an installment is overdue from the day after it is due', () => {
     const on = (today) => settled({ invoices: [invoice('a', 100)], payments: [money(99)] }, today);
     expect(on('2026-08-15')).toMatchObject({ overdue: 0, nextDue: { amount: 1 } });
@@ -95,7 +100,7 @@ describe('properties', () => {
     );
   const ledgers = fc
     .record({ invoices, payments: moneys, adjustments: moneys, moved: fc.integer() })
-    .filter((ledger) => fundsOf(ledger) >= 0);
+    .map((ledger) => ({ ...ledger, moved: ledger.moved - Math.min(0, fundsOf(ledger)) }));
 
   test('a split adds up, and only its last part differs', () => {
     fc.assert(

@@ -142,7 +142,9 @@ create view fee_entries with (security_invoker) as
   select student_id, from_year_id, 'moved', null::uuid, -amount, null::jsonb[] from credit_moves
   where from_year_id is not null;
 
-create view year_balances with (security_invoker) as
-  select student_id, year_id, sum(case kind when 'invoices' then amount else -amount end) as balance
+create view year_ledgers with (security_invoker) as
+  select student_id, year_id,
+    sum(case kind when 'invoices' then amount else -amount end) as balance,
+    json_agg(json_build_array(kind, invoice_id, amount, installments)) as entries
   from fee_entries
   group by student_id, year_id;

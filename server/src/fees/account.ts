@@ -31,7 +31,7 @@ function recordsOf(studentId: Expression<string>, yearId: Expression<string | nu
       select id, version, amount, promised_date as "promisedDate", reason, status
       from promissory_notes where ${inYear} order by promised_date desc, id`)} as notes,
     ${list(sql`
-      select year_id as "yearId", balance from year_balances
+      select year_id as "yearId", balance from year_ledgers
       where student_id = ${studentId} and year_id <> ${yearId} and balance <> 0`)} as "otherYears"
   ) as records)`;
 }

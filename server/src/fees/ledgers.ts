@@ -8,47 +8,27 @@ import { takeTurn } from '../db/records';
 import type { Db } from '../db/tables';
 import { Refusal } from '../http/refusal';
 
-type Entry =
-  | [yearId: string, kind: 'invoices', id: string, amount: number, installments: Installment[]]
-  | [
-      yearId: string,
-      kind: Exclude<keyof Ledger, 'invoices'>,
-      invoiceId: string | null,
-      amount: number,
-      none: null,
-    ];
+export type LedgerEntry =
+  | [kind: 'invoices', id: string, amount: number, installments: Installment[]]
+  | [kind: Exclude<keyof Ledger, 'invoices'>, invoiceId: string | null, amount: number, none: null];
 
-const packedEntries = sql`coalesce(json_agg(json_build_array(year_id, kind, invoice_id, amount, installments)), '[]')`;
-const emptyLedger = (): Ledger => ({ invoices: [], payments: [], adjustments: [], moved: 0 });
-
-function ledgersByYear(entries: Entry[]): Map<string, Ledger> {
-  const ledgers = new Map<string, Ledger>();
-  for (const [yearId, kind, invoiceId, amount, installments] of entries) {
-    const ledger = ledgers.get(yearId) ?? emptyLedger();
-    ledgers.set(yearId, ledger);
+export function ledgerOf(entries: LedgerEntry[] = []): Ledger {
+  const ledger: Ledger = { invoices: [], payments: [], adjustments: [], moved: 0 };
+  for (const [kind, invoiceId, amount, installments] of entries) {
     if (kind === 'invoices') ledger.invoices.push({ id: invoiceId, amount, installments });
     else if (kind === 'moved') ledger.moved += amount;
     else ledger[kind].push({ invoiceId, amount });
   }
-  return ledgers;
+  return ledger;
 }
 
-const findEntries = prepared<{ studentId: string }>()(
-  (_db, arg) => sql<{ entries: Entry[] }>`
-    select ${packedEntries} as entries from fee_entries where student_id = ${arg('studentId')}`,
+const findYears = prepared<{ studentId: string; yearId: string | null }>()((db, arg) =>
+  db
+    .selectFrom('yearLedgers')
+    .select(['yearId', 'balance'])
+    .select(sql<LedgerEntry[]>`case year_id when ${arg('yearId')} then entries else '[]' end`.as('entries'))
+    .where('studentId', '=', arg('studentId')),
 );
-
-async function readLedgers(db: Db, studentId: string): Promise<Map<string, Ledger>> {
-  const [found] = await findEntries(db, { studentId });
-  return ledgersByYear(found!.entries);
-}
-
-/** The ledgers of every student who has any, by student and then by year. */
-export async function readAllLedgers(db: Db): Promise<Map<string, Map<string, Ledger>>> {
-  const { rows } = await sql<{ studentId: string; entries: Entry[] }>`
-    select student_id, ${packedEntries} as entries from fee_entries group by student_id`.execute(db);
-  return new Map(rows.map(({ studentId, entries }) => [studentId, ledgersByYear(entries)]));
-}
 
 export async function readFeesGlance(
   db: Db,
@@ -56,12 +36,12 @@ export async function readFeesGlance(
   yearId: string | null,
   today: string,
 ): Promise<FeesGlance> {
-  const ledgers = await readLedgers(db, studentId);
-  const { balance, invoiced, overdue, nextDue } = settle(ledgers.get(yearId ?? '') ?? emptyLedger(), today);
-  const otherYears = [...ledgers]
-    .filter(([id]) => id !== yearId)
-    .map(([id, ledger]) => ({ yearId: id, balance: settle(ledger, today).balance }))
-    .filter((other) => other.balance !== 0);
+  const years = await findYears(db, { studentId, yearId });
+  const chosen = years.find((year) => year.yearId === yearId);
+  const { balance, invoiced, overdue, nextDue } = settle(ledgerOf(chosen?.entries), today);
+  const otherYears = years
+    .filter((year) => year !== chosen && year.balance !== 0)
+    .map((year) => ({ yearId: year.yearId, balance: year.balance }));
   return { balance, invoiced, overdue, nextDue, otherYears };
 }
 
@@ -69,9 +49,7 @@ export async function readFeesGlance(
 export const readYearBalances = prepared<{ studentId: string }>()((db, arg) =>
   db
     .selectFrom('schoolYears')
-    .leftJoin('yearBalances', (join) =>
-      join.onRef('yearId', '=', 'id').on('studentId', '=', arg('studentId')),
-    )
+    .leftJoin('yearLedgers', (join) => join.onRef('yearId', '=', 'id').on('studentId', '=', arg('studentId')))
     .select(['id as yearId', sql<number>`coalesce(balance, 0)`.as('balance')])
     .orderBy('startsOn'),
 );
@@ -85,6 +63,10 @@ export async function keepMovesFunded(
   { studentId }: { studentId: string },
 ): Promise<void> {
   await holdBooks(db);
-  const ledgers = [...(await readLedgers(db, studentId)).values()];
-  if (ledgers.some((ledger) => fundsOf(ledger) < 0)) throw new Refusal(409, 'creditWasMoved');
+  const years = await db
+    .selectFrom('yearLedgers')
+    .select('entries')
+    .where('studentId', '=', studentId)
+    .execute();
+  if (years.some(({ entries }) => fundsOf(ledgerOf(entries)) < 0)) throw new Refusal(409, 'creditWasMoved');
 }

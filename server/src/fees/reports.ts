@@ -6,7 +6,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Db, Row } from '../db/tables';
 import { selectIdentities } from '../students/queries';
-import { readAllLedgers } from './ledgers';
+import { ledgerOf } from './ledgers';
 import { selectReceipts } from './payments';
 
 function studentOf(db: Db, studentId: Expression<string>, yearId: Expression<string> | string | null) {
@@ -47,8 +47,8 @@ const owedBy = (debtors: { overdue: number; earlier: number }[]) => ({
 /** Everyone with something overdue in the year or before it, under their section of that year. */
 export async function readArrears(db: Db, yearId: string | null, today: string): Promise<Arrears> {
   const years = db.selectFrom('schoolYears');
-  const [ledgers, students, placements, earlierYears] = await Promise.all([
-    readAllLedgers(db),
+  const [unsettled, students, placements, earlierYears] = await Promise.all([
+    db.selectFrom('yearLedgers').selectAll().where('balance', '<>', 0).execute(),
     selectIdentities(db, yearId).orderBy('searchText').execute(),
     db
       .selectFrom('sections')
@@ -63,13 +63,11 @@ export async function readArrears(db: Db, yearId: string | null, today: string):
       .execute(),
   ]);
 
+  const entries = new Map(unsettled.map((year) => [year.studentId + year.yearId, year.entries]));
   const debtors = students.flatMap((student) => {
-    const standingIn = (id: string | null) => {
-      const ledger = ledgers.get(student.id)?.get(id ?? '');
-      return ledger && settle(ledger, today);
-    };
-    const { overdue = 0, overdueSince = null, balance = 0 } = standingIn(yearId) ?? {};
-    const earlier = sumOf(earlierYears, ({ id }) => standingIn(id)?.overdue ?? 0);
+    const standingIn = (id: string | null) => settle(ledgerOf(entries.get(student.id + id)), today);
+    const { overdue, overdueSince, balance } = standingIn(yearId);
+    const earlier = sumOf(earlierYears, ({ id }) => standingIn(id).overdue);
     return overdue + earlier > 0 ? { student, overdue, overdueSince, balance, earlier } : [];
   });
 
@@ -90,10 +88,10 @@ export async function readOpenNotes(db: Db, today: string): Promise<OpenNote[]> 
     .select((eb) => [
       studentOf(db, eb.ref('note.studentId'), eb.ref('note.yearId')),
       eb
-        .selectFrom('yearBalances')
+        .selectFrom('yearLedgers')
         .select('balance')
-        .whereRef('yearBalances.studentId', '=', 'note.studentId')
-        .whereRef('yearBalances.yearId', '=', 'note.yearId')
+        .whereRef('yearLedgers.studentId', '=', 'note.studentId')
+        .whereRef('yearLedgers.yearId', '=', 'note.yearId')
         .as('balance'),
     ])
     .where('status', 'in', ['pending', 'approved'])

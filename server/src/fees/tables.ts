@@ -8,6 +8,7 @@ import type {
 import type { Generated } from 'kysely';
 
 import type { RecordTable } from '../db/tables';
+import type { LedgerEntry } from './ledgers';
 
 export interface FeeTables {
   invoices: RecordTable<InvoiceFields & { number: string; issuedOn: string; isOpening: Generated<boolean> }>;
@@ -31,5 +32,5 @@ export interface FeeTables {
   creditMoves: RecordTable<CreditMoveFields & { movedOn: string }>;
   promissoryNotes: RecordTable<NoteFields>;
   serialNumbers: { schoolId: Generated<string>; prefix: string; last: number };
-  yearBalances: { studentId: string; yearId: string; balance: number };
+  yearLedgers: { studentId: string; yearId: string; balance: number; entries: LedgerEntry[] };
 }
