@@ -1,6 +1,7 @@
 import type { News } from '@talaan/core/notifications/api';
 
-import { getPermission, isInView, showNotification } from '../platform/notifications';
+import { isInView } from '../platform/appState';
+import { getPermission, showNotification } from '../platform/notifications';
 import { diskKeys } from '../stores/diskKeys';
 import { useSessionStore, type Session } from '../stores/session';
 import { useSettings } from '../stores/settings';

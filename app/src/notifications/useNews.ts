@@ -13,7 +13,7 @@ import { queryKeyOf } from '../api/queries';
 import { dotted } from '../hooks/useFormat';
 import { useMe, useSession } from '../hooks/useSession';
 import { useYear } from '../hooks/useYear';
-import { isInView } from '../platform/notifications';
+import { isInView } from '../platform/appState';
 import { useServices } from '../services';
 import { useSettings } from '../stores/settings';
 import { showToast } from '../stores/toast';

@@ -10,3 +10,5 @@ export function followAppState(): () => void {
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
+
+export const isInView = () => AppState.currentState !== 'background';

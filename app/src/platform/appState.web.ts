@@ -4,3 +4,5 @@ import { onlineManager } from '@tanstack/react-query';
 export function followAppState(): void {
   onlineManager.setOnline(navigator.onLine);
 }
+
+export const isInView = () => document.visibilityState === 'visible' && document.hasFocus();

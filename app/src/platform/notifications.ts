@@ -1,14 +1,11 @@
 import type { News } from '@talaan/core/notifications/api';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
-import { AppState } from 'react-native';
 
 import { describeNews } from '../notifications/describeNews';
 import type { PushPermission } from '../notifications/pushChannel';
 
 const CHANNEL_ID = 'news';
-
-export const isInView = () => AppState.currentState !== 'background';
 
 export async function getPermission(): Promise<PushPermission> {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();

@@ -6,8 +6,6 @@ import type { PushPermission } from '../notifications/pushChannel';
 // A page without HTTPS has no service worker, and an iPhone has no notifications outside an installed app.
 const workers = 'Notification' in window ? navigator.serviceWorker : undefined;
 
-export const isInView = () => document.visibilityState === 'visible' && document.hasFocus();
-
 export async function getPermission(): Promise<PushPermission> {
   if (!workers) return 'unavailable';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
