@@ -59,7 +59,7 @@ function orderInHeading(heading: string): DateOrder | undefined {
   return /\bdd?\W+mm?\W+yy/i.test(heading) ? 'dayFirst' : undefined;
 }
 
-export interface DateColumn {
+interface DateColumn {
   order: DateOrder;
   /** A date that reads both ways, if nothing in the file settles the order. */
   doubtful?: string;

@@ -6,10 +6,10 @@ export interface Layout<Field extends string> {
   /** Each field's headings, folded and set apart by spaces. Of two columns, the one named earlier here is read. */
   headings: Record<Field, string>;
   /** A table has a column of each group. The first group identifies a row. */
-  required: [Required<Field>, ...Required<Field>[]];
+  required: [Requirement<Field>, ...Requirement<Field>[]];
 }
 
-interface Required<Field> {
+interface Requirement<Field> {
   anyOf: Field[];
   name: Phrase;
 }

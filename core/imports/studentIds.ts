@@ -1,6 +1,6 @@
 import type { PhraseValues } from '../common/phrases';
 import type { ProblemCode } from '../problems';
-import type { RowReader } from './reading';
+import type { RowReader } from './rowReader';
 
 /** A row has at least one of the two. */
 export interface StudentIds {

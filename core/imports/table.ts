@@ -25,7 +25,7 @@ export interface Line<Field extends string> {
   rival?: Column<Field>;
 }
 
-export interface Table<Field extends string> {
+interface Table<Field extends string> {
   lines: Line<Field>[];
   ignoredColumns: string[];
   ignoredSheets: string[];
@@ -38,7 +38,8 @@ const hasContent = (text: string) => /[\p{L}\p{N}]/u.test(text);
 const tally =
   /^\W*(((grand |sub-? ?|(fe)?male )?totals?|combined|kabuuan|count|(no\.|number) of)\b[^,]*|((fe)?males?|boys|girls)\W*\d*)$/i;
 const footer =
-  /^\W*((prepared|submitted|noted|checked|approved|verified) by|certified (true|correct)|generated (on|by|thru)|legend\b|notes?:|list and code|nothing follows|inihanda ni|page \d+ of)/i;
+  /^\W*((prepared|submitted|noted|checked|approved|verified) by|certified (true|correct)|generated (on|by|thru)|legend\b|list and code|nothing follows|inihanda ni)/i;
+const remark = /^\W*(notes?:|page \d+ of)/i;
 
 function isTally(texts: string[]): boolean {
   const worded = texts.filter((text) => /\p{L}/u.test(text));
@@ -108,6 +109,7 @@ export function readTable<Field extends string>(sheets: Sheet[], layout: Layout<
       const { cells, rival } = cellsOf(row.cells, columns);
       const hasId = layout.required[0].anyOf.some((field) => /\d/.test(cells[field] ?? ''));
       const isWhole = hasId && lacking((field) => cells[field]).length === 0;
+      const isAside = Object.keys(cells).length === 0 || remark.test(texts[0] ?? '');
       const headings = hasId ? undefined : headingsAt(rows, at);
 
       if (headings) {
@@ -118,11 +120,11 @@ export function readTable<Field extends string>(sheets: Sheet[], layout: Layout<
         inTable = true;
       } else if ((isTally(texts) || isTally(Object.values(cells))) && !isDivider(texts)) {
         caption = { ...caption, sex: null };
-      } else if (!isWhole && texts.some((text) => footer.test(text)) && (!hasId || footer.test(texts[0]!))) {
+      } else if (!isWhole && footer.test(texts[0] ?? '')) {
         inTable = false;
-      } else if (!isWhole && (!inTable || isDivider(texts))) {
+      } else if (!isWhole && (!inTable || isAside || isDivider(texts))) {
         caption = { ...caption, ...readCaption(texts) };
-      } else if (texts.some(withoutAsides) && Object.keys(cells).length > 0) {
+      } else if (texts.some(withoutAsides)) {
         // A whole row is read even under the signatures, so that nobody is left out unseen.
         inTable = true;
         lines.push({

@@ -1,4 +1,5 @@
 import { utils, write } from '@e965/xlsx';
+import { dateColumn } from '@talaan/core/imports/dates';
 import { splitName } from '@talaan/core/imports/names';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
@@ -204,17 +205,14 @@ describe('dates', () => {
       day.map((date) => date.toISOString().slice(0, 10)),
       { minLength: 1, maxLength: 3 },
     );
-    return fc.assert(
-      fc.asyncProperty(days, fc.constantFrom('monthFirst', 'dayFirst'), async (dates, dateOrder) => {
+    fc.assert(
+      fc.property(days, fc.constantFrom('monthFirst', 'dayFirst'), (dates, order) => {
         const typed = dates.map((date) =>
-          date.replace(/(.+)-(.+)-(.+)/, dateOrder === 'dayFirst' ? '$3/$2/$1' : '$2/$3/$1'),
+          date.replace(/(.+)-(.+)-(.+)/, order === 'dayFirst' ? '$3/$2/$1' : '$2/$3/$1'),
         );
-        const unasked = await born(typed);
-        expect((unasked.questions.length > 0 ? await born(typed, { dateOrder }) : unasked).dates).toEqual(
-          dates,
-        );
+        const columnWith = (answer) => dateColumn('Born', typed, '2026-11-27', answer);
+        expect(typed.map(columnWith(columnWith().doubtful && order).read)).toEqual(dates);
       }),
-      { numRuns: 40 },
     );
   });
 });
@@ -295,6 +293,16 @@ describe('class lists', () => {
       ['Grade 8', 'Luna', null],
       ['Grade 9', 'Del Pilar', null],
       ['Grade 9', 'Del Pilar', null],
+    ]);
+  });
+
+  test('a note neither ends the table nor hides a row that lacks its ID', async () => {
+    const roster = await read(
+      'ID;Surname;First name;Comment\n1;Wala;Al\nNote: see over\n;Go;Bo;Note: new\n;;;checked',
+    );
+    expect([namesOf(roster), roster.bad]).toEqual([
+      [['Wala', 'Al', null, null]],
+      ['A4 Give a student ID or an LRN'],
     ]);
   });
 

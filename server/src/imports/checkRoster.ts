@@ -4,7 +4,7 @@ import { explain } from '@talaan/core/api/errors';
 import { wallClock } from '@talaan/core/common/dates';
 import type { Answers } from '@talaan/core/imports/api';
 import { MAX_FILE_MEGABYTES, MEGABYTE } from '@talaan/core/imports/limits';
-import { rowName } from '@talaan/core/imports/reading';
+import { rowName } from '@talaan/core/imports/rowReader';
 
 import { SetupError } from '../settings';
 import { readImport, type ReadingOf } from './readImport';

@@ -1,6 +1,6 @@
 import { explain } from '@talaan/core/api/errors';
 import type { BadCell, Change, PreviewRow } from '@talaan/core/imports/api';
-import { badCell, rowName } from '@talaan/core/imports/reading';
+import { badCell, rowName } from '@talaan/core/imports/rowReader';
 import { studentMatcher, type Account, type StudentIds } from '@talaan/core/imports/studentIds';
 import type { Place } from '@talaan/core/imports/table';
 

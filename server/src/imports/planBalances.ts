@@ -3,7 +3,7 @@ import { sumOf } from '@talaan/core/common/numbers';
 import { formatBalance, formatPesos } from '@talaan/core/fees/words';
 import { BATCH_ROWS, batchesOf } from '@talaan/core/imports/limits';
 import { shareAName } from '@talaan/core/imports/names';
-import { badCell } from '@talaan/core/imports/reading';
+import { badCell } from '@talaan/core/imports/rowReader';
 import { importWordsIn } from '@talaan/core/imports/words';
 
 import { readOpeningBalances, saveOpeningBalances } from '../fees/openingBalances';

@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { explain } from '@talaan/core/api/errors';
 import { formatDate } from '@talaan/core/common/formats';
 import { BATCH_ROWS, batchesOf } from '@talaan/core/imports/limits';
 import { mergeGuardians, mergeStudent, type GuardianValues } from '@talaan/core/imports/merging';
-import { badCell } from '@talaan/core/imports/reading';
+import { badCell } from '@talaan/core/imports/rowReader';
 import type { Learner } from '@talaan/core/imports/readRoster';
 import { importWordsIn } from '@talaan/core/imports/words';
 import { studentFields, type StudentFields } from '@talaan/core/students/api';
@@ -52,10 +50,9 @@ function planLearner({ language }: Call, learner: Learner, stored?: StoredStuden
   ];
   const details = [now.studentNo, section ?? oldSection, now.sex, now.birthDate];
   const write: StudentWrite = {
-    id: stored?.id ?? randomUUID(),
     stored,
     student: ownChanges.length > 0 ? student : undefined,
-    guardians: guardians.map(({ before, after }) => ({ ...after, id: before?.id ?? randomUUID() })),
+    guardians: guardians.map(({ after }) => after),
     placement:
       sections && sectionId && section !== oldSection ? { yearId: sections.yearId, sectionId } : undefined,
   };

@@ -4,7 +4,7 @@ import { roleNamesIn } from '@talaan/core/accounts/roleNames';
 import { gainsPrivateRole } from '@talaan/core/accounts/rules';
 import { explain } from '@talaan/core/api/errors';
 import { BATCH_ROWS, batchesOf } from '@talaan/core/imports/limits';
-import { badCell } from '@talaan/core/imports/reading';
+import { badCell } from '@talaan/core/imports/rowReader';
 import { importWordsIn } from '@talaan/core/imports/words';
 
 import { afterEmailChange, loginKeyOf } from '../accounts/queries';

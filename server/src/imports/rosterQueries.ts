@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { GuardianValues } from '@talaan/core/imports/merging';
@@ -46,15 +47,15 @@ export type StoredStudent = NonNullable<ReturnType<Awaited<ReturnType<typeof rea
 
 /** Only what is new or changed. */
 export interface StudentWrite {
-  id: string;
   stored?: StoredStudent;
   student?: StudentFields;
-  guardians: (GuardianValues & { id: string })[];
+  guardians: (GuardianValues & { id?: string })[];
   placement?: { yearId: string; sectionId: string };
 }
 
-export async function saveRoster(call: Call, writes: StudentWrite[]): Promise<void> {
-  if (writes.length === 0) return;
+export async function saveRoster(call: Call, batch: StudentWrite[]): Promise<void> {
+  if (batch.length === 0) return;
+  const writes = batch.map((write) => ({ ...write, id: write.stored?.id ?? randomUUID() }));
   const { db, caller, today } = call;
   const planned = new Map(writes.flatMap(({ id, stored }) => (stored ? [[id, stored]] : [])));
   if (!isDeepStrictEqual(await readStored(call, [...planned.keys()], { lock: true }), planned))
@@ -68,7 +69,9 @@ export async function saveRoster(call: Call, writes: StudentWrite[]): Promise<vo
   await insertMany(
     db,
     'guardians',
-    writes.flatMap(({ id, guardians }) => guardians.map((guardian) => ({ ...guardian, studentId: id }))),
+    writes.flatMap(({ id, guardians }) =>
+      guardians.map((guardian) => ({ id: randomUUID(), ...guardian, studentId: id })),
+    ),
   )
     .onConflict((conflict) =>
       conflict.columns(['schoolId', 'id']).doUpdateSet(fromNewRow(['name', 'relation', 'phone', 'email'])),

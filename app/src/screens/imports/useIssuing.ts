@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { ApiError } from '../../api/api';
 import { useSession } from '../../hooks/useSession';
 
-export interface AccountGroup {
+interface AccountGroup {
   group: string;
   accountIds: string[];
 }
