@@ -1,7 +1,8 @@
 import { requestOf } from '@talaan/core/api/endpoint';
+import { yearsApi } from '@talaan/core/school/api';
 
 import { access, endpointOf } from '../../server/test/support/access';
-import { changed, oddChanges } from './support/oddValues';
+import { changed, oddChanges, oddFiles } from './support/oddValues';
 import { expect, test } from './support/test';
 
 const EVENT_STREAM = 'text/event-stream';
@@ -63,14 +64,27 @@ test('no request made from the OpenAPI document gives a 500', async ({ site, mai
         return validRequest();
       });
 
+    await school.admin.call(yearsApi.activate, { id: school.year.id });
     let { who, sent } = await nextRequest();
     const statuses = new Set();
     const ids = [school.outsider.id, school.lastYear.id, school.molave.id];
     const unchanged = { path: ['unknownField'], value: 1 };
-    for (const change of [unchanged, ...oddChanges(inputSchemaOf(operation), sent, ids)]) {
+    const files = sent.file ? await oddFiles(sent.file) : [];
+    const changes = [
+      unchanged,
+      ...oddChanges(inputSchemaOf(operation), sent, ids),
+      ...files.map((value) => ({ path: ['file'], value })),
+    ];
+    const preview = access[`${route}/preview`] && endpointOf(`${route}/preview`);
+
+    for (const change of changes) {
       const inAddress = operation.parameters?.some(({ name }) => name === change.path[0]);
       if (inAddress && !String(change.value).isWellFormed()) continue;
-      const { status } = await send(who, endpoint, changed(sent, change));
+      const request = changed(sent, change);
+      // A file is imported only as it was previewed.
+      if (preview && files.includes(change.value))
+        request.revision = (await who.send(preview, request)).body.revision;
+      const { status } = await send(who, endpoint, request);
       statuses.add(status);
       if (status >= 500) faults.push(`${route} gave ${status} for ${JSON.stringify(change).slice(0, 100)}`);
       if (status === 200 && method !== 'GET') ({ who, sent } = await nextRequest());

@@ -4,8 +4,11 @@ import { tmpdir } from 'node:os';
 import { promisify } from 'node:util';
 
 import { gradesApi } from '@talaan/core/grades/api';
+import { importsApi } from '@talaan/core/imports/api';
+import { printingApi } from '@talaan/core/printing/api';
 
 import { signedInClient } from '../../dev/server/apiClient';
+import { pagesOf } from '../../server/test/support/files';
 import { expect, test } from './support/test';
 
 async function lockedPackages(file) {
@@ -42,9 +45,15 @@ test('dist/, outside the checkout and with production packages alone, serves the
   const [, script] = /<script src="([^"]+)"/.exec(page);
   expect((await fetch(server.origin + script)).headers.get('content-type')).toContain('javascript');
 
-  const { student, mathClass, musicClass, enterScores } = await site.addSchool(server);
+  const { student, registrar, narra, mathClass, musicClass, enterScores } = await site.addSchool(server);
   await enterScores(mathClass, student, [80, 80, 80, 80]);
   await enterScores(musicClass, student, [90, 90, 90, 90]);
   expect(await student.call(gradesApi.report)).toMatchObject({ gpa: 8250, complete: true });
+
+  // Files are read and written on other threads, which load their own packages and fonts.
+  expect(String(await pagesOf(await student.call(printingApi.reportCard)))).toContain('82.50');
+  const { name, content } = await registrar.call(printingApi.roster, { sectionId: narra.id });
+  const { rows } = await registrar.call(importsApi.students.preview, { file: new File([content], name) });
+  expect(rows).toHaveLength(2);
   expect(await server.stop()).toBe(0);
 });

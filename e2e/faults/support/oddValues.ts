@@ -41,6 +41,21 @@ export function oddChanges(schema, valid, ids, path = []) {
   ];
 }
 
+/** Broken files, and a valid CSV file with each cell of its last row made odd. */
+export async function oddFiles(valid) {
+  const csv = await valid.text();
+  const cells = [...csv.matchAll(/[^,;\n]+(?=[^\n]*$)/g)];
+  const withOddCells = cells.flatMap(({ 0: cell, index }) =>
+    ['a\0b', '9'.repeat(30), '2/30/2011', 'İ'.repeat(1000)].map(
+      (odd) => csv.slice(0, index) + odd + csv.slice(index + cell.length),
+    ),
+  );
+  const falseWorkbooks = ['504b0304', 'd0cf11e0a1b11ae1'].map((start) =>
+    Buffer.from(start.padEnd(2000, 'f'), 'hex'),
+  );
+  return ['', '"', ...falseWorkbooks, ...withOddCells].map((content) => new File([content], valid.name));
+}
+
 export function changed(request, { path: [key, ...rest], value }) {
   if (key === undefined) return value;
   const copy = typeof key === 'number' ? [...(request ?? [])] : { ...request };
