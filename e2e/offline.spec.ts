@@ -1,5 +1,7 @@
 import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
+import { connect, createServer as createRelay } from 'node:net';
+import { pipeline } from 'node:stream';
 import { text } from 'node:stream/consumers';
 
 import { accountsApi } from '@talaan/core/accounts/api';
@@ -7,7 +9,7 @@ import { announcementsApi } from '@talaan/core/announcements/api';
 
 import { DEMO_PASSWORD, seedSchool } from '../dev/demo/school';
 import { signedInClient } from '../dev/server/apiClient';
-import { button, openModule, openTab, press, shown, signIn, storedText, title } from './support/actions';
+import { openModule, openTab, press, shown, signIn, storedText, title } from './support/actions';
 import { expect, phone, test } from './support/test';
 
 const offlineBar = /^Offline — last updated \d\d:\d\d/;
@@ -21,7 +23,20 @@ const storedFiles = (page) =>
     return stores.flat().map(({ url }) => url);
   });
 
-test('with no signal the app starts, and every student screen reads under the offline bar', async ({
+/** Counts every byte that the server sends, to the page and to its service worker. */
+async function startMeter(origin) {
+  const sockets = [];
+  const relay = createRelay((browser) => {
+    const server = connect(new URL(origin).port, '127.0.0.1');
+    sockets.push(server);
+    pipeline(browser, server, browser, () => {});
+  });
+  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
+  const bytes = () => sockets.reduce((sum, { bytesRead }) => sum + bytesRead, 0);
+  return { baseURL: `http://127.0.0.1:${relay.address().port}`, bytes };
+}
+
+test('after a first visit within 650 KB, the app starts with no signal and every student screen reads', async ({
   talaan,
   open,
 }) => {
@@ -40,7 +55,8 @@ test('with no signal the app starts, and every student screen reads under the of
     login: '2023-00417',
     password: DEMO_PASSWORD,
   });
-  const page = await open(student);
+  const { baseURL, bytes } = await startMeter(talaan.origin);
+  const page = await open(student, { ...phone, baseURL });
   await untilStored(page);
   for (const path of [
     'grades',
@@ -54,6 +70,7 @@ test('with no signal the app starts, and every student screen reads under the of
   ])
     await expect.poll(() => storedText(page)).toContain(`/${path}`);
   expect((await storedFiles(page)).map((url) => url.split('.').at(-1)).sort()).toEqual(['html', 'js', 'ttf']);
+  expect(bytes()).toBeLessThan(650_000);
   const devtools = await page.context().newCDPSession(page);
   const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
@@ -87,12 +104,12 @@ test('with no signal the app starts, and every student screen reads under the of
   }
   await press(page, /^Announcements/);
   await expectScreen('Announcements', 'Welcome back to school');
-  await press(page, /^Unread Report card day/);
+  await press(page, /^Report card day.* Unread$/);
   await expectScreen('Announcement', /^Parents and guardians may claim/);
 
   await page.reload();
   await press(page, 'Back');
-  await expect(button(page, /^Report card day/)).toBeVisible();
+  await expect(shown(page, /^Report card day/)).toHaveCSS('font-weight', '400');
   const isUnread = async () => (await student.call(announcementsApi.list)).announcements[0].unread;
   expect(await isUnread()).toBe(true);
   const revalidated = page.waitForResponse('**/dashboard*');

@@ -7,6 +7,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 
 import serverPackage from '../server/package.json' with { type: 'json' };
+import { trimIconFont } from './iconFont';
 import { addPrecaching } from './serviceWorker';
 
 async function replaceFolder(folder: string, source: string) {
@@ -67,6 +68,7 @@ await buildServer();
 if (process.argv[2] !== 'server') {
   await lockDependencies();
   await buildWebApp();
+  await trimIconFont('dist/web');
   await addPrecaching('dist/web');
   await precompress();
 }

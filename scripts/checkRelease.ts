@@ -1,14 +1,10 @@
 import assert from 'node:assert';
-import { readdir, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 
 import logins from '../dev/logins.json' with { type: 'json' };
+import { filesIn } from './filesIn';
 
 const devMarks = [...logins.flatMap(({ schoolCode, password }) => [schoolCode, password]), 'failWith'];
-
-async function filesIn(folder: string) {
-  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).map((entry) => `${entry.parentPath}/${entry.name}`);
-}
 
 const phoneFiles = await filesIn('app/dist/phones');
 const maps = phoneFiles.filter((file) => file.endsWith('.map'));

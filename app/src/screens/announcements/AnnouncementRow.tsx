@@ -31,16 +31,15 @@ export function AnnouncementRow({ announcement }: { announcement: Headline & Par
   const styles = useStyles();
   const { isStudent, readMarks } = useSession();
   const unread = useStore(readMarks, (marks) => announcement.unread && !marks[id]);
+  const dot = <View accessible role="img" aria-label={t('announcements.unread')} style={styles.dot} />;
+  const readBy = <Chip icon="eye" label={t('announcements.readBy', { number: readCount })} />;
 
   return (
     <ListRow
       title={title}
       plain={isStudent && !unread}
       detail={dotted(authorName, gradeLevel && format.level(gradeLevel), usePostedWhen(publishedAt))}
-      leading={
-        unread && <View accessible role="img" aria-label={t('announcements.unread')} style={styles.dot} />
-      }
-      trailing={!isStudent && <Chip icon="eye" label={t('announcements.readBy', { number: readCount })} />}
+      trailing={isStudent ? unread && dot : readBy}
       onPress={() => navigation.navigate(isStudent ? 'Announcement' : 'Post', { id })}
     />
   );
