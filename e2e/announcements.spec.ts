@@ -23,6 +23,10 @@ async function openListening(open, student, options) {
   await page.getByRole('checkbox', { name: 'Keep me signed in' }).click();
   await Promise.all([page.waitForResponse('**/device'), signIn(page, student.credentials)]);
   await page.evaluate(() => navigator.serviceWorker.ready);
+  await workerOf(page).evaluate(() => {
+    const show = self.registration.showNotification.bind(self.registration);
+    self.registration.showNotification = (...details) => (self.showing = show(...details));
+  });
   return page;
 }
 
@@ -38,9 +42,11 @@ const setHidden = (page, hidden) =>
 const workerOf = (page) => page.context().serviceWorkers()[0];
 
 const trayOf = (page) =>
-  workerOf(page).evaluate(async () =>
-    (await self.registration.getNotifications()).map(({ title, body }) => `${title}: ${body}`),
-  );
+  workerOf(page).evaluate(async () => {
+    // Listing them while one is still being shown can make Chromium drop it.
+    await self.showing;
+    return (await self.registration.getNotifications()).map(({ title, body }) => `${title}: ${body}`);
+  });
 
 /** Gives the address of any window that the tap opens, which only a real tap is allowed to do. */
 const tapNotification = (page) =>
@@ -118,12 +124,13 @@ test('news updates the open screen, a backlog is one notification, and the toggl
   await expect(title(first)).toHaveText('Fees');
   await expect(shown(first, /₱1,234\.00/).first()).toBeVisible();
 
-  await first.route('**/notifications*', (route) => route.abort());
+  // Chromium's offline mode spares an open stream, so the app is made to open it anew.
+  await context.setOffline(true);
   await setHidden(first, false);
   await setHidden(first, true);
   await post('One');
   await post('Two');
-  await first.unrouteAll();
+  await context.setOffline(false);
   await expect.poll(() => trayOf(first)).toEqual(['2 new announcements: Two']);
 
   await first.close();

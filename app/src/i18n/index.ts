@@ -19,8 +19,8 @@ import { home } from './locales/home';
 import { imports } from './locales/imports';
 import { library } from './locales/library';
 import { nextYear } from './locales/nextYear';
-import { printing } from './locales/printing';
 import { notifications } from './locales/notifications';
+import { printing } from './locales/printing';
 import { school } from './locales/school';
 import { students } from './locales/students';
 

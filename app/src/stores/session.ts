@@ -98,13 +98,14 @@ async function openSession(
       await wipe();
     },
   };
-  useSessionStore.setState({ session });
+  // A phone's background task and its first screen may both open it.
+  if (useSessionStore.getState().session?.token === stored.token) stopCopying?.();
+  else useSessionStore.setState({ session });
 }
 
 export async function restoreSession(services: SessionServices): Promise<void> {
   const stored = await services.storage.readSession();
-  // A phone's background task may have opened it already.
-  if (stored && !useSessionStore.getState().session) await openSession(services, JSON.parse(stored));
+  if (stored) await openSession(services, JSON.parse(stored));
 }
 
 export async function signIn(services: Services, form: Sent<typeof authApi.signIn>): Promise<void> {
