@@ -2,9 +2,10 @@ import { execFile } from 'node:child_process';
 import { mkdir, readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
+import { announcementsApi } from '@talaan/core/announcements/api';
 import { wallClock } from '@talaan/core/common/dates';
 import { gradesApi } from '@talaan/core/grades/api';
-import { subjectsApi } from '@talaan/core/school/api';
+import { notificationsApi } from '@talaan/core/notifications/api';
 import { openDatabase } from '@talaan/server/db/database';
 import { sql } from 'kysely';
 
@@ -67,6 +68,14 @@ for (const user of databaseUsers) {
     expect(records.map((tables) => tables.find(({ name }) => name === 'students').count)).toEqual([10, 5]);
     const revived = await restored.start();
     expect(await on(revived, student).call(gradesApi.report)).toEqual(grades);
-    await on(revived, admin).call(subjectsApi.create, { code: 'NEW', name: 'Added after the restore' });
+
+    // A device that heard news after the backup still hears what follows the restore.
+    const post = (where, title) => on(where, admin).call(announcementsApi.create, { title, body: title });
+    await post(server, 'After the backup');
+    const { news } = await student.call(notificationsApi.news, { after: 0 });
+    await post(revived, 'After the restore');
+    expect(await on(revived, student).call(notificationsApi.news, { after: news.seq })).toMatchObject({
+      news: { title: 'After the restore' },
+    });
   });
 }
