@@ -46,4 +46,6 @@ create table immunizations (
 create unique index immunizations_dose_key on immunizations (school_id, student_id, lower(vaccine), dose);
 call audit('immunizations');
 
-create index on audit_log (school_id, actor_id, at) where action = 'open';
+-- A student's opening of their own record is logged once a day.
+create unique index on audit_log (school_id, student_id, kind, ((at at time zone 'UTC')::date))
+  where action = 'open' and new_values ? 'own';

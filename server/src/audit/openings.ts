@@ -10,12 +10,9 @@ type ConfidentialKind = 'health_visits' | 'guidance_sessions';
 // A student's app fetches their records unasked, for offline use, so their own openings are logged once a day.
 const logOwnOpening = prepared<{ actorId: string; kind: string; studentId: string }>()(
   (_db, arg) => sql`
-    insert into audit_log (actor_id, action, kind, student_id)
-    select ${arg('actorId')}, 'open', ${arg('kind')}, ${arg('studentId')}
-    where not exists (
-      select from audit_log
-      where action = 'open' and actor_id = ${arg('actorId')} and kind = ${arg('kind')}
-        and at > (select now() - interval '1 day'))`,
+    insert into audit_log (actor_id, action, kind, student_id, new_values)
+    values (${arg('actorId')}, 'open', ${arg('kind')}, ${arg('studentId')}, '{"own": true}')
+    on conflict do nothing`,
 );
 
 /** Logs that the caller is shown a student's confidential record. */

@@ -1,7 +1,7 @@
 import type { Received } from '@talaan/core/api/endpoint';
 import { recordsAnything, type healthApi } from '@talaan/core/health/api';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import { insertMany } from '../db/bulk';
 import { deleteRecord, revisionOf, takeTurn, updateRecord } from '../db/records';

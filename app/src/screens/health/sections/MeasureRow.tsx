@@ -98,6 +98,6 @@ export function MeasureRow({ student, date, inputs, onPaste, onMove }: Props) {
 
 // On a small phone the cells go under the name, which would otherwise break mid-word.
 const narrow = StyleSheet.create({
-  row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 2 },
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 2, paddingVertical: 6 },
   name: { minWidth: 110 },
 });

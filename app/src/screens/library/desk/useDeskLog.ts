@@ -8,7 +8,7 @@ import { showToast } from '../../../stores/toast';
 export const deskTasks = ['lend', 'takeBack', 'renew'] as const;
 export type DeskTask = (typeof deskTasks)[number];
 
-export type HandledLoan = LoanFields & { id: string; student: StudentIdentity };
+type HandledLoan = LoanFields & { id: string; student: StudentIdentity };
 export type DeskEntry = { task: DeskTask; accessionNo: string } & (
   { loan: HandledLoan } | { problem: string }
 );
