@@ -14,6 +14,7 @@ import { Row } from '../../components/Row';
 import { SearchBox } from '../../components/SearchBox';
 import { dotted } from '../../hooks/useFormat';
 import { mapRead, useRead } from '../../hooks/useRead';
+import { ImportButtons } from '../imports/ImportButtons';
 import { roleNames } from './roleNames';
 
 export function AccountListScreen() {
@@ -36,18 +37,7 @@ export function AccountListScreen() {
           onPress={() => navigation.navigate('StudentList')}
         />
         <Row>
-          <Button
-            kind="soft"
-            icon="id-card"
-            label={t('imports.slips')}
-            onPress={() => navigation.navigate('SignInSlips', { group: 'staff' })}
-          />
-          <Button
-            kind="soft"
-            icon="file-import"
-            label={t('imports.import')}
-            onPress={() => navigation.navigate('ImportStaff')}
-          />
+          <ImportButtons group="staff" />
           <Button
             icon="plus"
             label={t('accounts.addStaff')}

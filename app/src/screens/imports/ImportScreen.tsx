@@ -121,18 +121,20 @@ function ImportScreen({ kind, nextStep }: Props) {
   );
 }
 
-function SlipsStep({ group }: { group?: string }) {
+function SlipsStep({ group }: { group: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Button
       icon="id-card"
       label={t('imports.goToSlips')}
-      onPress={() => navigation.dispatch(replaceWith('SignInSlips', group ? { group } : {}))}
+      onPress={() => navigation.dispatch(replaceWith('SignInSlips', { group }))}
     />
   );
 }
 
-export const ImportStudentsScreen = () => <ImportScreen kind="students" nextStep={<SlipsStep />} />;
+export const ImportStudentsScreen = () => (
+  <ImportScreen kind="students" nextStep={<SlipsStep group="students" />} />
+);
 export const ImportStaffScreen = () => <ImportScreen kind="staff" nextStep={<SlipsStep group="staff" />} />;
 export const ImportBalancesScreen = () => <ImportScreen kind="balances" />;

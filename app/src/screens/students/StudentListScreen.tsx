@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { FindStudentScreen } from '../../components/editor/FindStudentScreen';
 import { Row } from '../../components/Row';
 import { useMay } from '../../hooks/useSession';
+import { ImportButtons } from '../imports/ImportButtons';
 import { RosterButton } from '../printing/RosterButton';
 
 export function StudentListScreen() {
@@ -18,18 +19,7 @@ export function StudentListScreen() {
       actions={
         useMay('students.write') && (
           <Row>
-            <Button
-              kind="soft"
-              icon="id-card"
-              label={t('imports.slips')}
-              onPress={() => navigation.navigate('SignInSlips', {})}
-            />
-            <Button
-              kind="soft"
-              icon="file-import"
-              label={t('imports.import')}
-              onPress={() => navigation.navigate('ImportStudents')}
-            />
+            <ImportButtons group="students" />
             <Button
               icon="plus"
               label={t('students.add')}
