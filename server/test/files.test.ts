@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { writeForms } from '../src/files/forms';
+import { notes } from '../src/printing/formParts';
 import { inWorker } from '../src/workers';
 import { pagesOf, rowsOf, sheetOf } from './support/files';
 
@@ -27,8 +28,8 @@ test('a workbook keeps text as text, and gives money and dates as numbers', asyn
 
 test('one PDF’s text doesn’t depend on what the PDFs before it held', async () => {
   // The files share one parsed font, in which Ñ is drawn from the glyph of N.
-  for (const footer of ['Ñ É ₱', 'N E P']) {
-    const content = await writeForms({ title: 'A', language: 'en', forms: [{ footer, tables: [] }] });
-    expect(await pagesOf({ content })).toEqual([`${footer} · 1`]);
+  for (const text of ['Ñ É ₱', 'N E P']) {
+    const content = await writeForms({ title: 'A', language: 'en', forms: [{ tables: [notes(text)] }] });
+    expect(await pagesOf({ content })).toEqual([text]);
   }
 });

@@ -5,24 +5,21 @@ import { drawTable, type Table } from './pdfTable';
 
 /** One student's form. It starts on a page of its own. */
 export interface Form {
-  /** At the foot of each of its pages, so that a loose one can be placed. */
+  /** At the foot of its later pages, so that a loose one can be placed. */
   footer: string;
   tables: Table[];
 }
 
 function drawForm(pdf: Pdf, { footer, tables }: Form) {
-  let pageNumber = 0;
-  function addPage() {
-    pdf.addPage().lineWidth(0.5).strokeColor(ink.rule);
-    pdf.font(fonts.regular).fontSize(7).fillColor(ink.muted);
-    pdf.text(`${footer} · ${++pageNumber}`, page.margin, page.height - page.margin + 4, {
-      height: 20,
-      ellipsis: true,
-    });
+  const startPage = () => pdf.addPage().lineWidth(0.5).strokeColor(ink.rule);
+  let pageNumber = 1;
+  function continueOnNewPage() {
+    startPage().font(fonts.regular).fontSize(7).fillColor(ink.muted);
+    pdf.text(`${footer} · ${++pageNumber}`, page.margin, page.height - page.margin + 4, { lineBreak: false });
     pdf.y = page.margin;
   }
-  addPage();
-  for (const table of tables) drawTable(pdf, table, addPage);
+  startPage();
+  for (const table of tables) drawTable(pdf, table, continueOnNewPage);
 }
 
 export function writeForms({ forms, ...file }: { title: string; language: Language; forms: Form[] }) {

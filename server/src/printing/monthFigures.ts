@@ -17,7 +17,8 @@ export async function readMonth(db: Db, sectionId: string, yearId: string, month
       .execute(),
   ]);
   const students = stayed.map(({ attendance, stays, ...student }) => {
-    const { firstDay, lastDay } = stays.at(-1)!;
+    const { firstDay } = stays[0]!;
+    const { lastDay } = stays.at(-1)!;
     const leftOn = lastDay.startsWith(month) ? lastDay : null;
     const leaver = leavers.find((one) => one.studentId === student.studentId && one.leftOn === leftOn);
     return {

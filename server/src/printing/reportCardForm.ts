@@ -79,12 +79,12 @@ function attendanceTables(
   language: Language,
 ): Table[] {
   const t = wordsIn(language);
-  const marked = schoolDaysOf(attendance).map(({ date }) => date);
+  const marked = new Set(schoolDaysOf(attendance).map(({ date }) => date.slice(0, 7)));
   const year = summaryOf(attendance);
   const periods = [
     ...monthsSpanning([startsOn, endsOn, ...marked]).map((month) => ({
       name: monthName(month, language).slice(0, 3),
-      summary: marked.some((date) => date.startsWith(month)) && summaryOf(attendance, month),
+      summary: marked.has(month) && summaryOf(attendance, month),
     })),
     { name: t('total'), summary: year },
   ];

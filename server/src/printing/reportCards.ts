@@ -1,5 +1,6 @@
-import { gradeReportOf } from '@talaan/core/grades/rules';
+import type { Attendance } from '@talaan/core/attendance/rules';
 import type { GradeReport } from '@talaan/core/grades/api';
+import { gradeReportOf } from '@talaan/core/grades/rules';
 import { placementName } from '@talaan/core/school/levels';
 import { listName } from '@talaan/core/students/names';
 
@@ -13,7 +14,6 @@ import { learners, type Learner } from './learners';
 import { reportCardForm } from './reportCardForm';
 import { sectionInReach } from './sections';
 import { wordsIn } from './words';
-import type { Attendance } from '@talaan/core/attendance/rules';
 
 function cardsOf(
   { language }: Call,
