@@ -74,8 +74,12 @@ test('a choice stands until its section is unticked', () => {
   expect(destinationsIn(failures, { destinations, copied: { '10 B': false } })).toEqual(['10 A']);
 });
 
-test('after the first run, no section is copied unless it is ticked', () => {
-  expect(planOf(yearEndOf({ '9 A': [] }, true), noAdjustments).sections).toEqual([]);
+test('after the first run, nothing is added unless the registrar chooses it', () => {
+  const plan = planOf(yearEndOf({ '9 A': [0], '10 A': [0] }, true), {
+    destinations: {},
+    copied: { '10 A': true },
+  });
+  expect(decisionsOf(plan)).toEqual({ copies: ['10 A'], moves: [], completers: [] });
 });
 
 test('changing one student moves no other, and the sections count everyone who is placed', () => {

@@ -23,7 +23,17 @@ function pairSections(sections: YearEnd['sections'], open: NextSection[]) {
 }
 
 /** A destination for each student who has no section next year, among the sections that will be open. */
-export function proposalFor({ sections, students }: YearEnd, open: NextSection[]): Map<string, Destination> {
+export function proposalFor(
+  { nextYear, sections, students }: YearEnd,
+  open: NextSection[],
+): Map<string, Destination> {
+  // After the first run, whoever was left for later waits for the registrar's own choice.
+  if (nextYear?.rolledOver) {
+    return new Map(
+      students.map(({ studentId, completed }) => [studentId, completed ? 'completes' : 'undecided']),
+    );
+  }
+
   const filling = open.map((section) => ({ ...section }));
   const pairs = pairSections(sections, filling);
   const emptiestOf = (level: GradeLevel | undefined) =>
@@ -45,9 +55,9 @@ export function proposalFor({ sections, students }: YearEnd, open: NextSection[]
       const to = stays
         ? (same ?? emptiestOf(gradeLevel))
         : (pairs.get(id) ?? emptiestOf(levelAbove(gradeLevel)));
-      const completes = student.completed || (!to && !stays && endsStage(gradeLevel));
-      if (to && !completes) to.studentCount += 1;
-      proposal.set(student.studentId, completes ? 'completes' : (to?.id ?? 'undecided'));
+      const completes = !stays && endsStage(gradeLevel);
+      if (to) to.studentCount += 1;
+      proposal.set(student.studentId, to?.id ?? (completes ? 'completes' : 'undecided'));
     }
   }
   return proposal;

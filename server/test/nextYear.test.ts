@@ -129,8 +129,11 @@ test('an outdated or unsound plan stores nothing, and someone left for later can
 
   await registrar.call(nextYearApi.confirm, await school.proposal({ [outsider.id]: 'undecided' }));
   expect(await school.enrollmentsOf(outsider)).toMatchObject([{ status: 'enrolled' }]);
-  expect(await registrar.call(nextYearApi.confirm, await school.proposal())).toEqual({
-    ...nothing,
-    enrollments: 1,
-  });
+  expect(await registrar.call(nextYearApi.confirm, await school.proposal())).toEqual(nothing);
+  const [, narra] = await registrar.call(sectionsApi.list, { yearId: next.id });
+  await registrar.call(nextYearApi.confirm, await school.proposal({ [outsider.id]: narra.id }));
+  expect(await school.enrollmentsOf(outsider)).toMatchObject([
+    { sectionId: narra.id },
+    { status: 'completed' },
+  ]);
 });

@@ -29,7 +29,7 @@ export function useRollover(year: SchoolYear | undefined) {
     plan,
     decisions,
     adjusted,
-    finished: Object.values(decisions).every((list) => list.length === 0),
+    finished: nextYear.rolledOver && Object.values(decisions).every((list) => list.length === 0),
     useSubjectUnits,
     setUseSubjectUnits,
     copy(sectionId: string, wanted: boolean) {
