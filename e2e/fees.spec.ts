@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { invoicesApi } from '@talaan/core/fees/records';
 
 import { booksOf } from '../server/test/support/fees';
 import { button, confirm, field, fill, openModule, press, shown, title } from './support/actions';
@@ -150,4 +151,19 @@ test('a level is billed once and subsidized, a credit moved, a receipt voided, a
   await expect(button(admin, /^(Take a payment|Add)/)).toHaveCount(0);
   await press(admin, /^Tuition/);
   await expect(title(admin)).toHaveText('Invoice');
+});
+
+test('new installments survive someone else’s change to the invoice', async ({ school, open }) => {
+  const { studentId, yearId, bill, read } = booksOf(school, school.student);
+  const invoice = await bill(900_00, { count: 3 });
+  const page = await open(school.cashier);
+  await page.goto(`/students/${studentId}/fees/${yearId}/invoice/${invoice.id}`);
+  await fill(page, { Amount: '1200', Terms: '2 installments' });
+  await school.cashier.call(invoicesApi.update, { ...invoice, description: 'Books' });
+  await press(page, 'Save');
+  await expect(shown(page, 'Now saved: Books')).toBeVisible();
+  await press(page, 'Save');
+  await expect
+    .poll(async () => (await read()).invoices)
+    .toMatchObject([{ description: 'Books', installments: [{ amount: 600_00 }, { amount: 600_00 }] }]);
 });

@@ -42,9 +42,7 @@ export function ChargeFields() {
           />
         </Field>
       </FieldPair>
-      {rows.length === 1 && (
-        <DateField key={rows[0]?.id} name="installments.0.dueDate" label={t('fees.dueDate')} />
-      )}
+      {rows.length === 1 && <DateField name="installments.0.dueDate" label={t('fees.dueDate')} />}
       {rows.length > 1 && (
         <>
           <Field label={t('fees.interval')}>
@@ -55,8 +53,8 @@ export function ChargeFields() {
               onPress={(months) => split(rows.length, months)}
             />
           </Field>
-          {rows.map(({ id }, index) => (
-            <View key={id} style={styles.installment}>
+          {rows.map((_, index) => (
+            <View key={index} style={styles.installment}>
               <View style={styles.date}>
                 <DateField
                   name={`installments.${index}.dueDate`}

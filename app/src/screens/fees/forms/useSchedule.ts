@@ -2,7 +2,6 @@ import { date } from '@talaan/core/common/fields';
 import { sumOf } from '@talaan/core/common/numbers';
 import { monthsAfter, splitEvenly } from '@talaan/core/fees/schedule';
 import { useEffect, useState } from 'react';
-import { useFieldArray } from 'react-hook-form';
 
 import { useFieldValue, useOwnForm } from '../../../components/form/Field';
 
@@ -23,7 +22,7 @@ const dateAfter = (first: string, months: number) =>
 /** Keeps a form's installments following its amount and first due date, until the user types their own. */
 export function useSchedule() {
   const { fields, shown } = useOwnForm();
-  const { fields: rows, replace } = useFieldArray({ control: fields.control, name: 'installments' });
+  const rows = useFieldValue<TypedInstallment[] | undefined>('installments') ?? [];
   const [monthsApart, setMonthsApart] = useState(1);
   const [datesFollow, setDatesFollow] = useState(false);
 
@@ -45,29 +44,34 @@ export function useSchedule() {
     }).unsubscribe;
   }, [fields, monthsApart, datesFollow]);
 
-  // These have no input of their own, yet must be kept when a save meets someone else's change.
-  const implied = rows.length === 1 ? 'installments.0.amount' : 'installments';
+  // The list has no input of its own, yet must be kept whole when a save meets someone else's change.
   useEffect(() => {
-    shown.add(implied);
-    return () => void shown.delete(implied);
-  }, [shown, implied]);
+    shown.add('installments');
+    return () => void shown.delete('installments');
+  }, [shown]);
+
+  const invoiced = useFieldValue('amount');
+  const onlyOneDiffers = rows.length === 1 && typeof invoiced === 'number' && invoiced !== totalOf(rows);
+  useEffect(() => {
+    if (onlyOneDiffers) fields.setValue('installments.0.amount', invoiced);
+  }, [fields, onlyOneDiffers, invoiced]);
 
   function split(count: number, months = monthsApart) {
     const { amount, installments } = fields.getValues();
     setMonthsApart(months);
     setDatesFollow(true);
-    replace(
-      amountsFor(amount, count).map((part, index) => ({
-        dueDate: dateAfter(installments[0].dueDate, index * months),
-        amount: count === rows.length ? installments[index].amount : part,
-      })),
-    );
+    const schedule = amountsFor(amount, count).map((part, index) => ({
+      dueDate: dateAfter(installments[0].dueDate, index * months),
+      amount: count === rows.length ? installments[index].amount : part,
+    }));
+    fields.clearErrors('installments');
+    fields.setValue('installments', schedule, { shouldDirty: true });
   }
 
   return {
     rows,
     monthsApart: datesFollow ? monthsApart : null,
     split,
-    total: totalOf(useFieldValue('installments') ?? []),
+    total: totalOf(rows),
   };
 }
