@@ -30,6 +30,15 @@ test('the attendance card opens the calendar, where a day shows its times', asyn
   expect(screen.getByText('8:00 AM')).toBeOnTheScreen();
 });
 
+test('the balance card opens Fees, where an installment opens its detail', async () => {
+  startApp();
+  await submitSignIn();
+  await userEvent.press(await screen.findByText('Next due Dec 15'));
+  await userEvent.press(await screen.findByText('Installments'));
+  await userEvent.press(screen.getByText('Due Dec 15, 2026 · ₱2,000.00 left'));
+  expect(await screen.findByText('INV-000417')).toBeOnTheScreen();
+});
+
 describe('started again', () => {
   async function restartWith(trouble) {
     const services = startApp();
