@@ -48,6 +48,7 @@ export type RosterField = keyof typeof headings;
 
 export const rosterLayout: Layout<RosterField> = {
   headings,
+  comment: 'remarks',
   required: [
     studentIdColumn,
     { anyOf: ['lastName', 'name'], name: ['“Last name”', '“Apelyido”'] },

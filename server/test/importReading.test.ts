@@ -298,7 +298,7 @@ describe('class lists', () => {
 
   test('a note neither ends the table nor hides a row that lacks its ID', async () => {
     const roster = await read(
-      'ID;Surname;First name;Comment\n1;Wala;Al\nNote: see over\n;Go;Bo;Note: new\n;;;checked',
+      'ID;Surname;First name;Remarks\n1;Wala;Al\nNote: see over\n;Go;Bo;Note: new\n;;;checked',
     );
     expect([namesOf(roster), roster.bad]).toEqual([
       [['Wala', 'Al', null, null]],
