@@ -4,7 +4,11 @@ import { readFile } from 'node:fs/promises';
 import logins from '../dev/logins.json' with { type: 'json' };
 import { filesIn } from './filesIn';
 
-const devMarks = [...logins.flatMap(({ schoolCode, password }) => [schoolCode, password]), 'failWith'];
+const devMarks = [
+  ...logins.flatMap(({ schoolCode, password }) => [schoolCode, password]),
+  'local-push-token',
+  'nina@example.com',
+];
 
 const phoneFiles = await filesIn('app/dist/phones');
 const maps = phoneFiles.filter((file) => file.endsWith('.map'));
