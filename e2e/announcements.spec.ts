@@ -3,18 +3,7 @@ import { announcementsApi } from '@talaan/core/announcements/api';
 import { paymentsApi } from '@talaan/core/fees/records';
 
 import { startBuiltServer } from '../dev/server/builtServer';
-import {
-  button,
-  confirm,
-  field,
-  fill,
-  openModule,
-  press,
-  shown,
-  signIn,
-  storedText,
-  title,
-} from './support/actions';
+import { button, confirm, field, fill, openModule, press, shown, signIn, title } from './support/actions';
 import { expect, phone, test } from './support/test';
 
 /** A signed-in student whose browser allows notifications. */
@@ -25,7 +14,10 @@ async function openListening(open, student, options) {
   await page.evaluate(() => navigator.serviceWorker.ready);
   await workerOf(page).evaluate(() => {
     const show = self.registration.showNotification.bind(self.registration);
-    self.registration.showNotification = (...details) => (self.showing = show(...details));
+    // Listing them while one is being shown can make Chromium drop it, so the two take turns.
+    let last = Promise.resolve();
+    self.inTurn = (task) => (last = last.then(task));
+    self.registration.showNotification = (...details) => self.inTurn(() => show(...details));
   });
   return page;
 }
@@ -43,9 +35,8 @@ const workerOf = (page) => page.context().serviceWorkers()[0];
 
 const trayOf = (page) =>
   workerOf(page).evaluate(async () => {
-    // Listing them while one is still being shown can make Chromium drop it.
-    await self.showing;
-    return (await self.registration.getNotifications()).map(({ title, body }) => `${title}: ${body}`);
+    const tray = await self.inTurn(() => self.registration.getNotifications());
+    return tray.map(({ title, body }) => `${title}: ${body}`);
   });
 
 /** Gives the address of any window that the tap opens, which only a real tap is allowed to do. */
@@ -134,6 +125,8 @@ test('news updates the open screen, a backlog is one notification, and the toggl
   await expect.poll(() => trayOf(first)).toEqual(['2 new announcements: Two']);
 
   await first.close();
+  const openTabs = async () => (await self.clients.matchAll({ includeUncontrolled: true })).length;
+  await expect.poll(() => workerOf(first).evaluate(openTabs)).toBe(0);
   const path = await tapNotification(first);
   const page = await context.newPage();
   await page.goto(path);
@@ -142,8 +135,10 @@ test('news updates the open screen, a backlog is one notification, and the toggl
   await page.goto('/settings');
   await page.getByRole('switch', { name: 'Notifications' }).click();
   await page.evaluate(() => (document.hasFocus = () => false));
+  const lastHeard = () => page.evaluate(() => localStorage.getItem('talaan.newsCursor'));
+  const heardBefore = await lastHeard();
   await post('Three');
-  await expect.poll(() => storedText(page)).toContain('Three');
+  await expect.poll(lastHeard).not.toBe(heardBefore);
   await page.getByRole('switch', { name: 'Notifications', checked: false }).click();
   await post('Four');
   await expect.poll(() => trayOf(page)).toEqual(['New announcement: Four']);
@@ -152,4 +147,14 @@ test('news updates the open screen, a backlog is one notification, and the toggl
   await setHidden(page, false);
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect.poll(() => trayOf(page)).toEqual([]);
+});
+
+test('news that overtakes a screen’s first read still updates it', async ({ school, open }) => {
+  const page = await open(null, phone);
+  // The first read is never answered, and the timeout that would end it never comes.
+  await page.evaluate(() => Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} }));
+  await page.route('**/api/v1/dashboard*', () => {}, { times: 1 });
+  await Promise.all([page.waitForResponse('**/device'), signIn(page, school.student.credentials)]);
+  await school.admin.call(announcementsApi.create, { title: 'Field trip', body: 'Details' });
+  await expect(shown(page, 'Field trip')).toBeVisible();
 });

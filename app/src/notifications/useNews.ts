@@ -43,10 +43,11 @@ export function useNews(): void {
   const reload = useEffectEvent(async ({ kind }: News) => {
     const { queryClient } = session;
     const changed = [dashboardApi.read, ...(kind === 'mixed' ? Object.values(changedBy) : [changedBy[kind]])];
+    const filters = changed.map((endpoint) => ({ queryKey: queryKeyOf(endpoint) }));
+    // A first read that is under way could bring the state from before the news, and isn't asked again.
+    await Promise.all(filters.map((filter) => queryClient.cancelQueries(filter)));
     await session.unattended(() =>
-      Promise.all(
-        changed.map((endpoint) => queryClient.invalidateQueries({ queryKey: queryKeyOf(endpoint) })),
-      ),
+      Promise.all(filters.map((filter) => queryClient.invalidateQueries(filter))),
     );
     await prefetchYear(session, yearId);
   });
