@@ -22,7 +22,9 @@ interface Props<Create extends Endpoint> {
   records: Read<{ id: string }[]>;
   /** What a new record starts with. Its `studentId` also names the student in the header. */
   blank: Partial<Sent<Create>> & { studentId?: string };
-  onCreated?: (record: ReplyOf<Create>) => NextStep | Promise<NextStep>;
+  /** `blank` is worked out from `records`, so a new record's form waits for them. */
+  blankNeedsRecords?: boolean;
+  onCreated?: (record: ReplyOf<Create>, sent: Sent<Create>) => NextStep | Promise<NextStep>;
   /** Where to go after a delete, instead of back. */
   onDeleted?: () => void;
   /** What follows the card of fields. */
@@ -37,24 +39,29 @@ export function RecordScreen<Create extends Endpoint>(props: Props<Create>) {
   const student = useStudentIdentity(blank.studentId);
   // Chosen once, so that a save that times out and is sent again makes one record.
   const [idIfNew] = useState(newId);
+  // Once sent, the new record may be among `records`, and must not become the one after it.
+  const [sentBlank, setSentBlank] = useState<typeof blank>();
   const record = id ? findIn(records, (one) => one.id === id) : undefined;
 
   const form = useScreenForm({
     schema: (id ? api.update : api.create).input,
-    values: record ? record.data : blank,
-    save: (checked, { version }) =>
-      write<Endpoint>(version ? api.update : api.create, { ...checked, id: id ?? idIfNew, version }),
-    afterSave: (reply) => (id ? undefined : onCreated?.(reply as ReplyOf<Create>)),
+    values: record ? record.data : (sentBlank ?? blank),
+    save(checked, { version }) {
+      setSentBlank(sentBlank ?? blank);
+      return write<Endpoint>(version ? api.update : api.create, { ...checked, id: id ?? idIfNew, version });
+    },
+    afterSave: (reply, sent) =>
+      id ? undefined : onCreated?.(reply as ReplyOf<Create>, sent as Sent<Create>),
   });
 
   const { remove } = api;
   return (
-    <FormScreen
+    <FormScreen<unknown>
       form={form}
       title={title}
       submitLabel={props.submitLabel}
       subtitle={student && listName(student)}
-      read={record}
+      read={record ?? (props.blankNeedsRecords ? records : undefined)}
       actions={
         record &&
         remove && <DeleteButton onDelete={() => write(remove, { id }).then(() => form.leave(onDeleted))} />

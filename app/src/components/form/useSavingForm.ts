@@ -68,12 +68,27 @@ export function useSavingForm<Schema extends z.ZodType>({
   const changed = JSON.stringify(dirtyFields).includes('true');
 
   const stored = JSON.stringify(values);
+  const latest = useRef(stored);
   const followed = useRef(stored);
   useLayoutEffect(() => {
+    latest.current = stored;
     if (!stored || stored === followed.current || (changed && !readOnly)) return;
     followed.current = stored;
     fields.reset(JSON.parse(stored));
   }, [stored, changed, readOnly, fields]);
+
+  /** A newer version that differs in nothing that this form saves, as after "Set active", is no conflict. */
+  async function saveOverNewest(checked: FieldValues, sent: FieldValues) {
+    try {
+      await save(checked as z.output<Schema>, sent);
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.reply.code !== 'changedByOther') throw error;
+      const { version, ...current } = (error.reply.current ?? {}) as FieldValues;
+      const differs = (name: string) => name in checked && !same(current[name], defaultValues?.[name]);
+      if (!version || Object.keys(current).some(differs)) throw error;
+      await save({ ...checked, version } as z.output<Schema>, { ...sent, version });
+    }
+  }
 
   /** Moves the user's changes onto the newer record, so that saving again overwrites only those. */
   function rebaseOn(current: FieldValues) {
@@ -84,6 +99,8 @@ export function useSavingForm<Schema extends z.ZodType>({
     const newer = { ...defaultValues, ...current };
     const mine = changedIn(fields.getValues());
     setTheirs(Object.fromEntries(changedIn(newer)));
+    // Whatever was read before the refusal is older than this.
+    followed.current = latest.current;
     fields.reset(newer);
     for (const [name, value] of mine) fields.setValue(name, value, { shouldDirty: true });
   }
@@ -105,7 +122,7 @@ export function useSavingForm<Schema extends z.ZodType>({
     const send = fields.handleSubmit(
       async (checked) => {
         const sent = fields.getValues();
-        await save(checked as z.output<Schema>, sent);
+        await saveOverNewest(checked, sent);
         setTheirs({});
         fields.reset(sent);
         saved = true;

@@ -9,7 +9,7 @@ import { useSavingForm, type SavingFormOptions } from './useSavingForm';
 export type NextStep = (() => void) | void;
 
 interface Options<Schema extends z.ZodType, Reply> extends SavingFormOptions<Schema, Reply> {
-  afterSave?: (reply: Reply) => NextStep | Promise<NextStep>;
+  afterSave?: (reply: Reply, sent: z.output<Schema>) => NextStep | Promise<NextStep>;
 }
 
 /** A form that is a whole screen: it asks before it is left with changes, and goes back once saved. */
@@ -23,7 +23,7 @@ export function useScreenForm<Schema extends z.ZodType, Reply>({
     async save(checked, all) {
       const reply = await save(checked, all);
       showToast(t('common.saved'));
-      leave((await afterSave?.(reply)) ?? undefined);
+      leave((await afterSave?.(reply, checked)) ?? undefined);
     },
   });
   const leave = useLeaveGuard(form.changed);

@@ -103,8 +103,12 @@ export const accounts = {
     'Write this down now: the password is shown only once. It lapses if unused for 30 days.',
     'Isulat na ito: isang beses lang ipapakita ang password. Mapapaso ito kapag hindi ginamit sa loob ng 30 araw.',
   ],
+  issuedEarlierTitle: [
+    'Saved, but the password didn’t arrive',
+    'Na-save na, pero hindi dumating ang password',
+  ],
   issuedEarlier: [
-    'This was already saved. Reset its password to see a new one.',
-    'Na-save na ito kanina. I-reset ang password para makakita ng bago.',
+    'The connection dropped before it could be shown. Open this person and press “Reset password” for a new one.',
+    'Naputol ang koneksyon bago ito naipakita. Buksan ang rekord niya at pindutin ang “I-reset ang password” para sa bago.',
   ],
 } satisfies Phrases;

@@ -39,6 +39,10 @@ export const students = {
   address: ['Address', 'Tirahan'],
   phone: ['Phone', 'Telepono'],
   email: ['E-mail', 'E-mail'],
+  enrolledEarlier: [
+    'Your first save went through, with the section chosen then. To change the section, open the student’s profile.',
+    'Pumasok ang una mong pag-save, kasama ang seksyong napili noon. Para palitan ang seksyon, buksan ang profile ng mag-aaral.',
+  ],
   issueAccount: ['Create their account', 'Gawan siya ng account'],
   issueAccountHint: [
     'The password is shown once, after you save.',

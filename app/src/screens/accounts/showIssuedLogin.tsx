@@ -5,16 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { Facts } from '../../components/Facts';
 import { Text } from '../../components/Text';
 import { ask } from '../../stores/dialog';
-import { showToast } from '../../stores/toast';
 
 /** Null is a repeated create, whose password went out with the lost first reply. */
 export async function showIssuedLogin(schoolCode: string, issued: IssuedLogin | null): Promise<void> {
-  if (!issued) return showToast(t('accounts.issuedEarlier'), 'warning');
+  const notice = { confirmLabel: t('common.done'), cancelLabel: null };
+  if (!issued) {
+    await ask({ ...notice, title: t('accounts.issuedEarlierTitle'), message: t('accounts.issuedEarlier') });
+    return;
+  }
   await ask({
     title: t('accounts.issuedTitle', { name: issued.name }),
     message: t('accounts.issuedMessage'),
-    confirmLabel: t('common.done'),
-    cancelLabel: null,
+    ...notice,
     body: (
       <>
         <Facts

@@ -22,6 +22,7 @@ export function YearFormScreen({ id }: { id?: string }) {
       id={id}
       records={years}
       blank={latest ? yearAfter(latest) : gradingScheme.parse({})}
+      blankNeedsRecords
       below={inactiveYear && <SetActiveButton year={inactiveYear} />}
     >
       <TextField name="label" label={t('common.name')} hint={t('school.yearNameHint')} />

@@ -16,6 +16,7 @@ export function GuardianFormScreen({ studentId, id }: { studentId: string; id?: 
       id={id}
       records={guardians}
       blank={{ studentId, isPrimary: guardians.data?.length === 0 }}
+      blankNeedsRecords
     >
       <TextField name="name" label={t('common.name')} />
       <TextField name="relation" label={t('students.relation')} hint={t('students.relationHint')} />

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { sexes, studentsApi } from '@talaan/core/students/api';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { useSectionOptions } from '../../components/editor/FindStudentScreen';
 import { RecordScreen } from '../../components/editor/RecordScreen';
@@ -19,6 +20,9 @@ function FirstEnrollment() {
   const { t } = useTranslation();
   const { year, yearId } = useYear();
   const sections = useSectionOptions(yearId).data ?? [];
+  const sectionId = useFieldValue('sectionId');
+  // A first save whose reply was lost made the student, and saving again changes only their details.
+  if (useFieldValue('version')) return <Banner tone="warning" message={t('students.enrolledEarlier')} />;
   return (
     <Section title={dotted(t('students.enrollment'), year?.label)}>
       <Card>
@@ -28,7 +32,7 @@ function FirstEnrollment() {
           none={t('students.notEnrolled')}
           options={sections}
         />
-        {!!useFieldValue('sectionId') && (
+        {!!sectionId && (
           <DateField
             name="enteredOn"
             optional
@@ -59,7 +63,9 @@ export function StudentEditorScreen({ id }: { id?: string }) {
       id={id}
       records={mapRead(profile, (student) => [student])}
       blank={{ issueAccount: true }}
-      onCreated={({ issued }) => (issued ? showIssuedLogin(school.code, issued) : undefined)}
+      onCreated={({ issued }, { issueAccount }) =>
+        issueAccount ? showIssuedLogin(school.code, issued) : undefined
+      }
       onDeleted={() => navigation.dispatch(StackActions.pop(2))}
       below={!id && <FirstEnrollment />}
     >

@@ -28,6 +28,7 @@ export function CreditMoveFormScreen({ studentId, yearId, id }: FeeFormParams) {
       id={id}
       records={moves}
       blank={{ studentId, fromYearId, toYearId, amount: balance < 0 ? -balance : undefined }}
+      blankNeedsRecords
     >
       <Facts facts={[[t('fees.fromYear'), from?.label ?? t('fees.openingBalance')]]} />
       <SelectField
