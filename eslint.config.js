@@ -9,6 +9,7 @@ function boundary(workspace, workspaces, packages = []) {
   const others = workspaces.join('|');
   const patterns = [
     { regex: `^(@talaan/|(\\.\\./)+)(${others})(/|$)` },
+    { regex: '^date-fns$', message: 'Import each function by its own path, or all of them are loaded.' },
     ...packages.map((regex) => ({ regex })),
   ];
   return {

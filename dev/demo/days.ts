@@ -1,5 +1,5 @@
 import { isWeekend } from '@talaan/core/attendance/calendar';
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { Random } from './random';
 import { shiftDate } from './structure';

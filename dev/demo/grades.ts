@@ -1,5 +1,5 @@
 import { insertMany } from '@talaan/server/db/bulk';
-import { differenceInDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
 
 import type { RecordSeeder } from './records';
 

@@ -1,6 +1,6 @@
 import type { Dose } from '@talaan/core/health/api';
 import { insertMany } from '@talaan/server/db/bulk';
-import { differenceInDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
 
 import { someWeekday } from './days';
 import type { Random } from './random';
