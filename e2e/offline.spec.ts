@@ -9,7 +9,16 @@ import { announcementsApi } from '@talaan/core/announcements/api';
 
 import { DEMO_PASSWORD, seedSchool } from '../dev/demo/school';
 import { signedInClient } from '../dev/server/apiClient';
-import { openModule, openTab, press, shown, signIn, storedText, title } from './support/actions';
+import {
+  openModule,
+  openTab,
+  press,
+  shown,
+  signIn,
+  storedText,
+  submitSignIn,
+  title,
+} from './support/actions';
 import { expect, phone, test } from './support/test';
 
 const offlineBar = /^Offline — last updated \d\d:\d\d/;
@@ -200,6 +209,14 @@ test('a new release replaces the old, and never shows the old one’s copy', asy
 
   await page.unrouteAll();
   await press(page, 'Retry');
+  await expect(title(page)).toHaveText(/^Good /);
+});
+
+test('staff whose screens fail to download get them with a reload', async ({ school, open }) => {
+  const page = await open();
+  await page.route('**/StaffStack-*.js', (route) => route.fulfill({ status: 404 }), { times: 1 });
+  await submitSignIn(page, school.nurse.credentials);
+  await press(page, 'Reload');
   await expect(title(page)).toHaveText(/^Good /);
 });
 

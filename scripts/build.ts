@@ -7,7 +7,6 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 
 import serverPackage from '../server/package.json' with { type: 'json' };
-import { trimIconFont } from './iconFont';
 import { addPrecaching } from './serviceWorker';
 
 async function replaceFolder(folder: string, source: string) {
@@ -68,7 +67,6 @@ await buildServer();
 if (process.argv[2] !== 'server') {
   await lockDependencies();
   await buildWebApp();
-  await trimIconFont('dist/web');
   await addPrecaching('dist/web');
   await precompress();
 }

@@ -1,8 +1,12 @@
 import assert from 'node:assert';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 
 import logins from '../dev/logins.json' with { type: 'json' };
-import { filesIn } from './filesIn';
+
+async function filesIn(folder: string) {
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).map((entry) => `${entry.parentPath}/${entry.name}`);
+}
 
 const devMarks = [
   ...logins.flatMap(({ schoolCode, password }) => [schoolCode, password]),

@@ -14,8 +14,8 @@ export async function addPrecaching(folder: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: `${folder}/sw.js`,
     globDirectory: folder,
-    // Of the icon fonts, only the solid one is ever drawn.
-    globPatterns: [pageName, '_expo/**/*.js', 'assets/**/*_Solid.*.ttf'],
+    // Staff screens need a connection, so their code is left out. Only the solid icon font is ever drawn.
+    globPatterns: [pageName, '_expo/**/index-*.js', 'assets/**/*_Solid.*.ttf'],
     maximumFileSizeToCacheInBytes: 5_000_000,
     // Every name holds a hash, so the worker takes the copy that the page has just downloaded.
     dontCacheBustURLsMatching: /./,

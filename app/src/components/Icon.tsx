@@ -6,7 +6,7 @@ import { radius } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
 interface Props {
-  /** A FontAwesome 5 solid icon. Write it whole: the web build keeps only the icons that the source names. */
+  /** A FontAwesome 5 solid icon. */
   name: string;
   tone?: Tone | 'onFill';
   size?: number;

@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import '../platform/pluralRules';
 
 import { languages, type Phrases } from '@talaan/core/common/phrases';
 import i18next from 'i18next';

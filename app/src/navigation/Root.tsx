@@ -1,6 +1,5 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { authApi, type Me } from '@talaan/core/accounts/api';
-import { may } from '@talaan/core/accounts/permissions';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,12 +11,10 @@ import { ChangePasswordScreen } from '../screens/accounts/ChangePasswordScreen';
 import { ForgotPasswordScreen } from '../screens/accounts/ForgotPasswordScreen';
 import { SignInScreen } from '../screens/accounts/SignInScreen';
 import { WelcomeFrame } from '../screens/accounts/WelcomeFrame';
-import { StaffHomeScreen } from '../screens/home/StaffHomeScreen';
 import { useSessionStore, type Session } from '../stores/session';
 import { AppStack, type StackScreens } from './AppStack';
-import { areas } from './areas';
-import { ModulesContext } from './modules';
-import { withSideBar } from './SideBar';
+import { ownRecordScreens, settingsScreens } from './ownScreens';
+import { StaffLoader } from './StaffLoader';
 import { StudentTabs, tabPaths } from './StudentTabs';
 
 const signedOutScreens: StackScreens = {
@@ -25,36 +22,24 @@ const signedOutScreens: StackScreens = {
   ForgotPassword: { component: ForgotPasswordScreen, path: 'forgot-password' },
 };
 
-function screensFor({ roles, student, passwordState }: Me): StackScreens {
-  if (passwordState === 'mustChange')
-    return { ChangePassword: { component: ChangePasswordScreen, path: 'choose-password' } };
+const firstPasswordScreens: StackScreens = {
+  ChangePassword: { component: ChangePasswordScreen, path: 'choose-password' },
+};
 
-  const allowed = areas
-    .flatMap((area) => Object.entries(area.screens))
-    .filter(
-      ([, { needs }]) =>
-        needs === 'nothing' || (needs === 'student' ? student : !student && may(roles, needs)),
-    );
-  const home: StackScreens = student
-    ? { Tabs: { component: StudentTabs, path: { screens: tabPaths } } }
-    : { StaffHome: { component: StaffHomeScreen, path: '' } };
-  return { ...home, ...Object.fromEntries(allowed) };
+const studentScreens: StackScreens = {
+  Tabs: { component: StudentTabs, path: { screens: tabPaths } },
+  ...ownRecordScreens,
+  ...settingsScreens,
+};
+
+function stackFor({ student, passwordState }: Me) {
+  if (passwordState === 'mustChange') return <AppStack key="password" screens={firstPasswordScreens} />;
+  return student ? <AppStack screens={studentScreens} /> : <StaffLoader />;
 }
 
 function AccountStack({ session, me }: { session: Session; me: Me }) {
   const signedIn = useMemo(() => ({ session, me }), [session, me]);
-  const screens = useMemo(() => screensFor(me), [me]);
-  const modules = useMemo(
-    () => areas.flatMap((area) => area.modules ?? []).filter(({ needs }) => may(me.roles, needs)),
-    [me.roles],
-  );
-  return (
-    <SignedInContext value={signedIn}>
-      <ModulesContext value={modules}>
-        <AppStack key={Object.keys(screens)[0]} screens={screens} layout={screens.StaffHome && withSideBar} />
-      </ModulesContext>
-    </SignedInContext>
-  );
+  return <SignedInContext value={signedIn}>{stackFor(me)}</SignedInContext>;
 }
 
 function SignedIn({ session }: { session: Session }) {

@@ -9,9 +9,17 @@ export interface ScreenEntry<Params = never> {
   component: FunctionComponent<Params>;
   /** Its address in a browser. */
   path: string;
-  /** `student` is for a student's own screens. Any other screen is for staff with that permission. */
-  needs: Permission | 'student' | 'nothing';
 }
+
+export interface StaffOnly {
+  needs: Permission;
+}
+
+/** A screen for each of these routes. */
+export type ScreensOf<Routes, Extra = unknown> = {
+  [Name in keyof Routes]: Extra &
+    ScreenEntry<Routes[Name] extends undefined ? object : NonNullable<Routes[Name]>>;
+};
 
 export interface Todo {
   key: string;
@@ -23,11 +31,9 @@ export interface Todo {
   onPress: () => void;
 }
 
-/** All that an area adds to the app. */
+/** All that an area adds for staff. */
 export interface AppArea<Routes> {
-  screens: {
-    [Name in keyof Routes]: ScreenEntry<Routes[Name] extends undefined ? object : NonNullable<Routes[Name]>>;
-  };
+  screens: ScreensOf<Routes, StaffOnly>;
   modules?: Module[];
   /** What is waiting for this staff member, for Staff Home. */
   useTodos?: () => Todo[];

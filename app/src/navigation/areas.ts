@@ -9,10 +9,12 @@ import { importsArea } from '../screens/imports/area';
 import { libraryArea } from '../screens/library/area';
 import { schoolArea } from '../screens/school/area';
 import { studentsArea } from '../screens/students/area';
-import type { AppArea, ScreenEntry } from './area';
+import type { AppArea, ScreenEntry, StaffOnly } from './area';
 
 /** In the order of the side bar. */
-export const areas: (Omit<AppArea<object>, 'screens'> & { screens: Record<string, ScreenEntry> })[] = [
+export const areas: (Omit<AppArea<object>, 'screens'> & {
+  screens: Record<string, ScreenEntry & StaffOnly>;
+})[] = [
   studentsArea,
   gradesArea,
   attendanceArea,

@@ -11,6 +11,7 @@ import type { ImportRoutes } from '../screens/imports/area';
 import type { LibraryRoutes } from '../screens/library/area';
 import type { SchoolRoutes } from '../screens/school/area';
 import type { StudentRoutes } from '../screens/students/area';
+import type { OwnRecordRoutes, SettingsRoutes } from './ownScreens';
 
 export type TabRoutes = Record<'Dashboard' | 'Grades' | 'Attendance' | 'Fees' | 'More', undefined>;
 
@@ -19,7 +20,9 @@ export type Routes = {
   ForgotPassword: undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
   StaffHome: undefined;
-} & AccountRoutes &
+} & OwnRecordRoutes &
+  SettingsRoutes &
+  AccountRoutes &
   AnnouncementRoutes &
   AttendanceRoutes &
   FeeRoutes &

@@ -34,5 +34,6 @@ export const notifications = {
   body_mixed: ['There are several updates for you.', 'May ilang update para sa iyo.'],
   open: ['Open', 'Buksan'],
   newRelease: ['A new version of Talaan is ready', 'May bagong bersyon ang Talaan'],
+  notDownloaded: ['Talaan didn’t finish loading', 'Hindi natapos mag-load ang Talaan'],
   reload: ['Reload', 'I-reload'],
 } satisfies Phrases;

@@ -2,12 +2,8 @@ import type { AppArea } from '../../navigation/area';
 import { AccountFormScreen } from './AccountFormScreen';
 import { AccountListScreen } from './AccountListScreen';
 import { AuditLogScreen } from './AuditLogScreen';
-import { ChangePasswordScreen } from './ChangePasswordScreen';
-import { SettingsScreen } from './SettingsScreen';
 
 export type AccountRoutes = {
-  Settings: undefined;
-  ChangePassword: undefined;
   AccountList: undefined;
   AccountForm: { id?: string };
   AuditLog: undefined;
@@ -15,8 +11,6 @@ export type AccountRoutes = {
 
 export const accountsArea: AppArea<AccountRoutes> = {
   screens: {
-    Settings: { component: SettingsScreen, path: 'settings', needs: 'nothing' },
-    ChangePassword: { component: ChangePasswordScreen, path: 'settings/password', needs: 'nothing' },
     AccountList: { component: AccountListScreen, path: 'accounts', needs: 'accounts.write' },
     AccountForm: { component: AccountFormScreen, path: 'account/:id?', needs: 'accounts.write' },
     AuditLog: { component: AuditLogScreen, path: 'audit-log', needs: 'audit.read' },

@@ -21,7 +21,6 @@ type OfSchool = 'FeesHub' | 'Collections' | 'Arrears' | 'OpenNotes' | 'BulkBilli
 
 export type FeeRoutes = Record<Form, FeeFormParams> &
   Record<OfSchool, undefined> & {
-    FeeDetail: { id: string };
     StudentFees: { studentId: string };
     StudentFeeDetail: { studentId: string; id: string };
     Receipt: { id: string };
@@ -33,7 +32,6 @@ const form = (record: string) => writing(`students/:studentId/fees/:yearId/${rec
 
 export const feesArea: AppArea<FeeRoutes> = {
   screens: {
-    FeeDetail: { component: FeeDetailScreen, path: 'fees/:id', needs: 'student' },
     FeesHub: { component: FeesHubScreen, ...reading('fees') },
     Collections: { component: CollectionsScreen, ...reading('fees/collections') },
     Arrears: { component: ArrearsScreen, ...reading('fees/arrears') },

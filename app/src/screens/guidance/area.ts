@@ -1,17 +1,11 @@
 import type { AppArea } from '../../navigation/area';
 import { AgendaScreen } from './AgendaScreen';
-import { AppointmentRequestScreen } from './AppointmentRequestScreen';
-import { GuidanceScreen } from './GuidanceScreen';
 import { GuidanceSearchScreen } from './GuidanceSearchScreen';
-import { GuidanceSessionScreen } from './GuidanceSessionScreen';
 import { SessionFormScreen } from './SessionFormScreen';
 import { StudentGuidanceScreen } from './StudentGuidanceScreen';
 import { useGuidanceTodos } from './useGuidanceTodos';
 
 export type GuidanceRoutes = {
-  Guidance: undefined;
-  GuidanceSession: { id: string };
-  AppointmentRequest: undefined;
   GuidanceSearch: undefined;
   Agenda: undefined;
   StudentGuidance: { studentId: string };
@@ -22,9 +16,6 @@ const needs = 'guidance.write';
 
 export const guidanceArea: AppArea<GuidanceRoutes> = {
   screens: {
-    Guidance: { component: GuidanceScreen, path: 'guidance', needs: 'student' },
-    GuidanceSession: { component: GuidanceSessionScreen, path: 'guidance/sessions/:id', needs: 'student' },
-    AppointmentRequest: { component: AppointmentRequestScreen, path: 'guidance/request', needs: 'student' },
     GuidanceSearch: { component: GuidanceSearchScreen, path: 'guidance', needs },
     Agenda: { component: AgendaScreen, path: 'guidance/agenda', needs },
     StudentGuidance: { component: StudentGuidanceScreen, path: 'students/:studentId/guidance', needs },

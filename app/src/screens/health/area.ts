@@ -1,7 +1,6 @@
 import type { AppArea } from '../../navigation/area';
 import { BloodTypeFormScreen } from './BloodTypeFormScreen';
 import { ClinicScreen } from './ClinicScreen';
-import { HealthScreen } from './HealthScreen';
 import { ImmunizationFormScreen } from './ImmunizationFormScreen';
 import { ClinicSectionScreen } from './sections/ClinicSectionScreen';
 import { ClinicSectionsScreen } from './sections/ClinicSectionsScreen';
@@ -12,7 +11,6 @@ import { useHealthTodos } from './useHealthTodos';
 import { VisitFormScreen } from './VisitFormScreen';
 
 export type HealthRoutes = {
-  Health: undefined;
   Clinic: undefined;
   ClinicSections: undefined;
   ClinicSection: { sectionId: string };
@@ -28,7 +26,6 @@ const needs = 'health.write';
 
 export const healthArea: AppArea<HealthRoutes> = {
   screens: {
-    Health: { component: HealthScreen, path: 'health', needs: 'student' },
     Clinic: { component: ClinicScreen, path: 'health', needs },
     ClinicSections: { component: ClinicSectionsScreen, path: 'health/sections', needs },
     ClinicSection: { component: ClinicSectionScreen, path: 'health/sections/:sectionId', needs },

@@ -1,14 +1,12 @@
 import type { AppArea } from '../../navigation/area';
 import { BorrowerSearchScreen } from './BorrowerSearchScreen';
 import { LibraryDeskScreen } from './desk/LibraryDeskScreen';
-import { LibraryScreen } from './LibraryScreen';
 import { LoanFormScreen } from './LoanFormScreen';
 import { OverdueBooksScreen } from './OverdueBooksScreen';
 import { StudentLoansScreen } from './StudentLoansScreen';
 import { useLibraryTodos } from './useLibraryTodos';
 
 export type LibraryRoutes = {
-  Library: undefined;
   BorrowerSearch: undefined;
   LibraryDesk: undefined;
   OverdueBooks: undefined;
@@ -20,7 +18,6 @@ const needs = 'library.readReports';
 
 export const libraryArea: AppArea<LibraryRoutes> = {
   screens: {
-    Library: { component: LibraryScreen, path: 'library', needs: 'student' },
     BorrowerSearch: { component: BorrowerSearchScreen, path: 'library', needs },
     LibraryDesk: { component: LibraryDeskScreen, path: 'library/desk', needs: 'library.write' },
     OverdueBooks: { component: OverdueBooksScreen, path: 'library/overdue', needs },

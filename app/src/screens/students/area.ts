@@ -1,14 +1,12 @@
 import type { AppArea } from '../../navigation/area';
 import { EnrollmentFormScreen } from './EnrollmentFormScreen';
 import { GuardianFormScreen } from './GuardianFormScreen';
-import { ProfileScreen } from './ProfileScreen';
 import { StudentClassesScreen } from './StudentClassesScreen';
 import { StudentEditorScreen } from './StudentEditorScreen';
 import { StudentListScreen } from './StudentListScreen';
 import { StudentProfileScreen } from './StudentProfileScreen';
 
 export type StudentRoutes = {
-  Profile: undefined;
   StudentList: undefined;
   StudentEditor: { id?: string };
   StudentProfile: { studentId: string };
@@ -19,7 +17,6 @@ export type StudentRoutes = {
 
 export const studentsArea: AppArea<StudentRoutes> = {
   screens: {
-    Profile: { component: ProfileScreen, path: 'profile', needs: 'student' },
     StudentList: { component: StudentListScreen, path: 'students', needs: 'students.read' },
     StudentEditor: { component: StudentEditorScreen, path: 'student/:id?', needs: 'students.write' },
     StudentProfile: { component: StudentProfileScreen, path: 'students/:studentId', needs: 'students.read' },
