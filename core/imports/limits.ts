@@ -1,6 +1,8 @@
 export const MAX_FILE_MEGABYTES = 10;
 export const MAX_UNPACKED_MEGABYTES = 40;
 export const MAX_ROWS = 20_000;
+/** Empty cells don't count. */
+export const MAX_CELLS = 500_000;
 
 export const MEGABYTE = 1024 * 1024;
 

@@ -14,14 +14,16 @@ export function threadPool(options: ConstructorParameters<typeof Piscina>[0]) {
   const pool = new Piscina({ minThreads: 0, idleTimeout: 30_000, ...options });
   // A thread that dies at work fails its task. One that dies idle is just replaced.
   pool.on('error', () => {});
-  return <Name extends keyof Tasks>(
+  const run = <Name extends keyof Tasks>(
     name: Name,
     input: Parameters<Tasks[Name]>[0],
-  ): Promise<Awaited<ReturnType<Tasks[Name]>>> => pool.run(input, { filename, name });
+    transferList?: ArrayBuffer[],
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>> => pool.run(input, { filename, name, transferList });
+  return { run, end: () => pool.destroy() };
 }
 
 /** Runs slow work on another thread, where it stalls no request. Its input and result are copied: plain data only. */
 export const inWorker = threadPool({
   // One long task leaves a thread free for the short ones.
   maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)),
-});
+}).run;

@@ -1,4 +1,4 @@
-import { utils, write } from '@e965/xlsx';
+import { CFB, utils, write } from '@e965/xlsx';
 import { dateColumn } from '@talaan/core/imports/dates';
 import { splitName } from '@talaan/core/imports/names';
 import fc from 'fast-check';
@@ -117,6 +117,21 @@ test('every ordinary way of saving one table gives the same students', async () 
     rows.map((row) => row.toReversed()),
   ]) {
     expect(contentOf(await read(file))).toEqual(contentOf(plain));
+  }
+});
+
+test.each([';', '\t'])('a file split by %j may have more commas than separators', async (separator) => {
+  const address = 'Purok 3, Poblacion, Aurora, Zamboanga del Sur';
+  const rows = [
+    ['ID', 'Name', 'Address'],
+    ['1', 'Ibañez, Ana, Go', address],
+    ['2', 'Lim, Ben, Uy', address],
+  ];
+  for (const titles of [[], [['Master list'], []], [['Rizal High, Aurora', '', '']]]) {
+    expect((await read(csvOf([...titles, ...rows], separator))).students).toMatchObject([
+      { lastName: 'Ibañez', middleName: 'Go', address },
+      { lastName: 'Lim', middleName: 'Uy', address },
+    ]);
   }
 });
 
@@ -346,4 +361,13 @@ test('a file past a limit, or that is no table, is refused', async () => {
   expect((await read(swollen)).fault).toBe('unpacksTooLarge');
   swollen.writeUInt32LE(10, unpackedSizeOfFirstEntry);
   expect((await read(swollen)).fault).toBe('unreadableFile');
+});
+
+test('a file with over 500,000 filled cells is refused, and empty cells don’t count', async () => {
+  expect((await read(`${'1,'.repeat(1000)}\n`.repeat(501))).fault).toBe('tooManyCells');
+  expect((await read(`ID,Name\n1,"Go, Al"\n${','.repeat(510_000)}`)).students).toHaveLength(1);
+
+  const archive = CFB.read(workbookOf({ List: rosterRows(1) }), { type: 'buffer' });
+  CFB.utils.cfb_add(archive, 'xl/worksheets/sheet2.xml', Buffer.from('<c><v>1</v></c>'.repeat(510_000)));
+  expect((await read(CFB.write(archive, { type: 'buffer', fileType: 'zip' }))).fault).toBe('tooManyCells');
 });

@@ -16,7 +16,7 @@ export async function uploadRoute(server: FastifyInstance, { route }: { route: R
       for await (const part of request.parts()) {
         body[part.fieldname] =
           part.type === 'file'
-            ? new File([new Uint8Array(await part.toBuffer())], part.filename)
+            ? new File([(await part.toBuffer()) as Buffer<ArrayBuffer>], part.filename)
             : part.value;
       }
     } catch (error) {

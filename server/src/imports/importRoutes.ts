@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { importsApi, type ImportKind, type Preview } from '@talaan/core/imports/api';
 import { MAX_ROWS } from '@talaan/core/imports/limits';
@@ -15,10 +15,12 @@ import { inWorker } from '../workers';
 import type { Plan } from './plan';
 import { saveWithProgress } from './progress';
 import type { ReadingOf } from './readImport';
-import { readInThread, type Upload } from './readInThread';
+import { isLarge, readInThread, type Upload } from './readInThread';
 
 // However many arrive together, imports take a bounded share of the memory and of the database's connections.
-const importing = new PQueue({ concurrency: 2 });
+// A class list never waits behind a large file.
+const smallImports = new PQueue({ concurrency: 2 });
+const largeImports = new PQueue({ concurrency: 1 });
 
 /** The preview, confirmation and template of one kind of file. */
 export function importRoutes<Kind extends ImportKind>(
@@ -33,8 +35,8 @@ export function importRoutes<Kind extends ImportKind>(
     upload: Upload,
     use: (preview: Preview, plan: Plan) => Promise<Result>,
   ) {
-    return importing.add(async () => {
-      const { bytes, content } = await readInThread(kind, slow, upload);
+    return (isLarge(upload) ? largeImports : smallImports).add(async () => {
+      const { fileHash, content } = await readInThread(kind, slow, upload);
       return slow.transaction(async (call) => {
         await takeTurn(call.db, `import ${kind}`);
         const plan = await planOf(call, content);
@@ -42,10 +44,7 @@ export function importRoutes<Kind extends ImportKind>(
         const badCells = [...content.badCells, ...plan.badCells]
           .sort((one, other) => (one.sheet ?? '').localeCompare(other.sheet ?? '') || one.row - other.row)
           .slice(0, MAX_ROWS);
-        const revision = createHash('sha256')
-          .update(bytes)
-          .update(JSON.stringify([call.yearId, rows]))
-          .digest('hex');
+        const revision = hash('sha256', JSON.stringify([fileHash, call.yearId, rows]));
         const { questions, ignoredColumns } = content;
         return use(
           { revision, rows, badCells, questions, ignoredColumns, notes: [...plan.notes, ...content.notes] },

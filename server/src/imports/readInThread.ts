@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { deserialize } from 'node:v8';
 
@@ -8,17 +9,23 @@ import type { SlowCall } from '../http/slowRoute';
 import { threadPool } from '../workers';
 import type { ReadingOf } from './readImport';
 
-export type Upload = Answers & { file: { arrayBuffer(): Promise<ArrayBuffer> } };
+export type Upload = Answers & { file: { size: number; arrayBuffer(): Promise<ArrayBuffer> } };
 
-const SMALL_FILE_BYTES = 100_000;
-const bounded = {
-  maxThreads: 1,
-  resourceLimits: { maxOldGenerationSizeMb: 200, maxYoungGenerationSizeMb: 16 },
+export const isLarge = ({ file }: Upload) => file.size > 100_000;
+
+const threadWithHeap = (megabytes: number) =>
+  threadPool({
+    maxThreads: 1,
+    resourceLimits: { maxOldGenerationSizeMb: megabytes, maxYoungGenerationSizeMb: 16 },
+  });
+
+const inSharedThread = threadWithHeap(100).run;
+
+/** Settles only once the thread has ended and given its memory back. */
+const inOwnThread: typeof inSharedThread = (...task) => {
+  const thread = threadWithHeap(150);
+  return thread.run(...task).finally(thread.end);
 };
-
-// A class list never waits behind a large file, whose thread ends with it to give its memory back.
-const inSmallFileThread = threadPool(bounded);
-const inLargeFileThread = threadPool({ ...bounded, idleTimeout: 0 });
 
 export async function readInThread<Kind extends ImportKind>(
   kind: Kind,
@@ -27,19 +34,14 @@ export async function readInThread<Kind extends ImportKind>(
 ) {
   const { file, dateOrder, nameEnding } = upload;
   const bytes = new Uint8Array(await file.arrayBuffer());
-  const inThread = bytes.length > SMALL_FILE_BYTES ? inLargeFileThread : inSmallFileThread;
-  const result = await inThread('readUpload', {
-    kind,
-    bytes,
-    language,
-    today,
-    dateOrder,
-    nameEnding,
-  }).catch((error: NodeJS.ErrnoException) => {
+  const fileHash = hash('sha256', bytes);
+  const inThread = isLarge(upload) ? inOwnThread : inSharedThread;
+  const input = { kind, bytes, language, today, dateOrder, nameEnding };
+  const result = await inThread('readUpload', input, [bytes.buffer]).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? Refusal.at('file', 'tooManyCells') : error;
   });
   if (result.fault) throw Refusal.at('file', result.fault.code, result.fault.values);
   const entries = [];
   for (const batch of result.batches) entries.push(...(await setImmediate(deserialize(batch))));
-  return { bytes, content: { ...result.rest, entries } as ReadingOf<Kind> };
+  return { fileHash, content: { ...result.rest, entries } as ReadingOf<Kind> };
 }

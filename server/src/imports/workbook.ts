@@ -1,32 +1,16 @@
-import { finished } from 'node:stream/promises';
-
 import { read, SSF, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import { DATE_CELL_MARK } from '@talaan/core/imports/dates';
-import { MAX_ROWS, MAX_UNPACKED_MEGABYTES, MEGABYTE } from '@talaan/core/imports/limits';
+import { MAX_ROWS } from '@talaan/core/imports/limits';
 import { BadFile, tooManyRows } from '@talaan/core/imports/reading';
 import type { Sheet } from '@talaan/core/imports/table';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
-import yauzl from 'yauzl';
+
+import { checkedSource } from './checkedSource';
 
 /** Leaves room for titles, totals and signatures. */
 const MAX_FILLED_ROWS = MAX_ROWS * 2;
-const XLS_SIGNATURE = 'd0cf11e0';
 const MAX_COLUMNS = 256;
 /** More than any field takes, so a cell that was cut here is still refused as too long. */
 const LONGEST_CELL = 400;
-
-/** yauzl stops at an entry that unpacks to more than it declares, which the spreadsheet library doesn't check. */
-async function checkUnpackedSize(bytes: Buffer): Promise<void> {
-  const zip = await yauzl.fromBufferPromise(bytes);
-  let size = 0;
-  for await (const entry of zip.eachEntry()) {
-    size += entry.uncompressedSize;
-    if (size > MAX_UNPACKED_MEGABYTES * MEGABYTE)
-      throw new BadFile('unpacksTooLarge', { limit: MAX_UNPACKED_MEGABYTES });
-    await finished((await zip.openReadStreamPromise(entry)).resume());
-  }
-}
 
 function numberText(value: number, format: string, date1904?: boolean): string {
   const date = SSF.is_date(format) && SSF.format('yyyy-mm-dd', value, { date1904 });
@@ -83,25 +67,19 @@ function sheetsOf({ SheetNames, Sheets, Workbook }: WorkBook): Sheet[] {
 
 /** The text of every cell of a spreadsheet or CSV file, whatever its name says that it is. */
 export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ['utf-8', 'utf-16', 'windows-1252'],
-    maxBytes: bytes.length || 1,
-  });
-  const parse = (sheetRows?: number) =>
-    read(encoding ? iconv.decode(bytes, encoding) : bytes, {
-      type: encoding ? 'string' : 'buffer',
-      sheetRows,
-      raw: true,
-      dense: true,
-      cellNF: true,
-      cellText: false,
-      cellHTML: false,
-      cellFormula: false,
-    });
-
   try {
-    // Whatever is neither text nor an .xls must be a sound archive, as an .xlsx is.
-    if (!encoding && bytes.toString('hex', 0, 4) !== XLS_SIGNATURE) await checkUnpackedSize(bytes);
+    const [source, options] = await checkedSource(bytes);
+    const parse = (sheetRows?: number) =>
+      read(source, {
+        ...options,
+        sheetRows,
+        raw: true,
+        dense: true,
+        cellNF: true,
+        cellText: false,
+        cellHTML: false,
+        cellFormula: false,
+      });
     // Stopping early refuses a long file quickly. One that only has long gaps is read again to its end.
     const start = parse(MAX_FILLED_ROWS);
     const sheets = sheetsOf(start);
