@@ -131,6 +131,9 @@ const measureSheet = placement.extend({
 });
 export type MeasureSheet = z.infer<typeof measureSheet>;
 
+const roundFields = dose.extend({ date, status: z.enum(givenStatuses) });
+const round = text(200).describe('The vaccine in lower case, the dose and the date: "td 1 2026-10-05"');
+
 const needs = 'health.write';
 
 export const healthApi = {
@@ -171,12 +174,22 @@ export const healthApi = {
   vaccinate: endpoint('POST', '/sections/:sectionId/immunizations', {
     summary: 'Record one dose of a vaccine for a section, all or nothing',
     needs,
-    input: dose.extend({
-      date,
-      status: z.enum(givenStatuses),
+    input: roundFields.extend({
       givenTo: z.array(id).min(1).max(2000),
       restAreDue: z.boolean().default(false).describe('Lists the dose as due for those who don’t have it'),
     }),
+    reply: done,
+  }),
+  correctRound: endpoint('PUT', '/sections/:sectionId/immunizations', {
+    summary: 'Correct a dose for all in a section who were given it on one day',
+    needs,
+    input: roundFields.extend({ round }),
+    reply: done,
+  }),
+  removeRound: endpoint('DELETE', '/sections/:sectionId/immunizations', {
+    summary: 'Take back a dose from all in a section who were given it on one day',
+    needs,
+    input: z.object({ round }),
     reply: done,
   }),
 };

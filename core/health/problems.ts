@@ -26,6 +26,10 @@ export const healthProblems = {
     'May kalalagay lang ng uri ng dugo. Bumalik para makita ito.',
   ],
   doseListed: ['The student already has this dose listed', 'Nakalista na ang dosis na ito sa mag-aaral'],
+  doseGivenToSome: [
+    'Some of these students were already given this dose',
+    'May ilan sa mga mag-aaral na ito na nabigyan na ng dosis na ito',
+  ],
   sectionChanged: [
     'The section’s students have changed. Check the list, then save again.',
     'Nagbago ang mga mag-aaral ng seksyon. Suriin ang listahan, saka i-save muli.',

@@ -37,7 +37,7 @@ export function categoryCounts(members: Pick<SectionMember, 'bmi' | 'sex'>[]) {
 }
 
 /** A vaccine's name is matched in any letter case. */
-const doseKey = ({ vaccine, dose }: Pick<Dose, 'vaccine' | 'dose'>) =>
+export const doseKey = ({ vaccine, dose }: Pick<Dose, 'vaccine' | 'dose'>) =>
   `${vaccine.trim().toLowerCase()} ${dose}`;
 
 /** The student's record of having had this dose. */
@@ -58,4 +58,19 @@ export function dosesDue(members: SectionMember[]) {
     }
   }
   return [...due.values()];
+}
+
+export const roundKey = (dose: Dose) => `${doseKey(dose)} ${dose.date}`;
+
+/** A round is one dose given on one day. Newest first. */
+export function roundsOf(members: SectionMember[]) {
+  const rounds = new Map<string, Dose & { id: string; date: string; givenTo: SectionMember[] }>();
+  for (const member of members) {
+    for (const dose of member.doses) {
+      if (dose.status === 'due' || !dose.date) continue;
+      const id = roundKey(dose);
+      rounds.set(id, { ...dose, id, date: dose.date, givenTo: [...(rounds.get(id)?.givenTo ?? []), member] });
+    }
+  }
+  return [...rounds.values()].sort((one, other) => other.date.localeCompare(one.date));
 }

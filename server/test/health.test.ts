@@ -147,3 +147,33 @@ test('a section’s vaccine lists the rest as due, and a catch-up replaces no gi
     dose: 'The student already has this dose listed',
   });
 });
+
+test('a section’s round is corrected or taken back at once, with its list of who is due', async () => {
+  const [nina, paolo] = [school.student.id, school.classmate.id];
+  const first = { sectionId, vaccine: 'MR', dose: 1, status: 'complete', date: '2026-09-07' };
+  const catchUp = { ...first, date: '2026-09-21' };
+  const doses = async () =>
+    (await nurse.call(healthApi.section, { sectionId })).students.map((student) =>
+      student.doses.flatMap(({ vaccine, date }) => (vaccine === 'Td' ? [] : `${vaccine} ${date ?? 'due'}`)),
+    );
+
+  await nurse.call(healthApi.vaccinate, { ...first, vaccine: 'RM', givenTo: [nina], restAreDue: true });
+  await Promise.all(
+    [1, 2].map(() => nurse.call(healthApi.correctRound, { ...first, round: 'rm 1 2026-09-07' })),
+  );
+  expect(await doses()).toEqual([['MR due'], ['MR 2026-09-07']]);
+
+  await nurse.call(healthApi.vaccinate, { ...catchUp, vaccine: 'M-R', givenTo: [paolo, nina] });
+  const misnamed = { ...catchUp, round: 'm-r 1 2026-09-21' };
+  expect((await nurse.send(healthApi.correctRound, misnamed)).body.code).toBe('doseGivenToSome');
+  await nurse.call(healthApi.removeRound, misnamed);
+  await nurse.call(healthApi.vaccinate, { ...catchUp, vaccine: 'M-R', givenTo: [paolo], restAreDue: true });
+  await nurse.call(healthApi.correctRound, misnamed);
+  await nurse.call(healthApi.correctRound, { ...catchUp, date: '2026-09-22', round: 'mr 1 2026-09-21' });
+  expect(await doses()).toEqual([['MR 2026-09-22'], ['MR 2026-09-07']]);
+
+  await nurse.call(healthApi.removeRound, { sectionId, round: 'mr 1 2026-09-22' });
+  expect(await doses()).toEqual([['MR due'], ['MR 2026-09-07']]);
+  await nurse.call(healthApi.removeRound, { sectionId, round: 'mr 1 2026-09-07' });
+  expect(await doses()).toEqual([[], []]);
+});

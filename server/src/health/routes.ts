@@ -6,6 +6,7 @@ import { recordRoutes } from '../http/recordRoutes';
 import { route, type Area, type Call } from '../http/route';
 import { readMeasures, saveMeasures } from './measures';
 import { readHealthRecord } from './record';
+import { correctRound, removeRound } from './rounds';
 import { countSections, readSectionHealth } from './sections';
 import { vaccinateSection } from './vaccinate';
 
@@ -39,6 +40,11 @@ export const healthArea: Area = {
       refuseFuture(call, round, 'date');
       await vaccinateSection(call.db, round);
     }),
+    route(healthApi.correctRound, async (call, round) => {
+      refuseFuture(call, round, 'date');
+      await correctRound(call.db, round);
+    }),
+    route(healthApi.removeRound, ({ db }, round) => removeRound(db, round)),
 
     ...recordRoutes(visitsApi, 'healthVisits', {
       async prepare(call, visit) {

@@ -1,5 +1,5 @@
 import type { Received } from '@talaan/core/api/endpoint';
-import type { healthApi } from '@talaan/core/health/api';
+import type { Dose, healthApi, SectionMember } from '@talaan/core/health/api';
 import { givenDose } from '@talaan/core/health/rules';
 import { sql } from 'kysely';
 
@@ -9,13 +9,17 @@ import type { Db } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import { readSectionHealth } from './sections';
 
-/** It never replaces a dose that was already given. */
+/** Those who write a section's vaccines take turns. */
+export async function holdVaccines(db: Db, sectionId: string): Promise<SectionMember[]> {
+  await takeTurn(db, `vaccines of ${sectionId}`);
+  return (await readSectionHealth(db, sectionId)).students;
+}
+
 export async function vaccinateSection(
   db: Db,
   { sectionId, givenTo, restAreDue, ...dose }: Received<typeof healthApi.vaccinate>,
 ) {
-  await takeTurn(db, `vaccines of ${sectionId}`);
-  const { students } = await readSectionHealth(db, sectionId);
+  const students = await holdVaccines(db, sectionId);
   for (const id of givenTo) {
     const student = students.find(({ studentId }) => studentId === id);
     if (!student) throw new Refusal(409, 'sectionChanged');
@@ -24,10 +28,16 @@ export async function vaccinateSection(
     if (date !== dose.date || status !== dose.status) throw new Refusal(409, 'changedByOther');
   }
 
-  const due = { ...dose, date: null, status: 'due' as const };
-  const rows = students
-    .map(({ studentId }) => ({ studentId, ...(givenTo.includes(studentId) ? dose : due) }))
-    .filter(({ status }) => restAreDue || status !== 'due');
+  const given = students.filter(({ studentId }) => givenTo.includes(studentId));
+  await writeDoses(db, dose, given, restAreDue ? students.filter((student) => !given.includes(student)) : []);
+}
+
+/** It never replaces a dose that was already given. */
+export async function writeDoses(db: Db, dose: Dose, given: SectionMember[], due: SectionMember[]) {
+  const rows = [
+    ...given.map(({ studentId }) => ({ ...dose, studentId })),
+    ...due.map(({ studentId }) => ({ ...dose, studentId, date: null, status: 'due' as const })),
+  ];
   await insertMany(db, 'immunizations', rows)
     .onConflict((conflict) =>
       conflict

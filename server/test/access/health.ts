@@ -1,4 +1,5 @@
 import { healthApi, healthProfilesApi, immunizationsApi, visitsApi } from '@talaan/core/health/api';
+import { roundKey } from '@talaan/core/health/rules';
 
 import { unique } from './people';
 import { recordAccess } from './records';
@@ -6,6 +7,12 @@ import { recordAccess } from './records';
 const may = ['nurse'];
 const narraToday = ({ narra, today }) => ({ sectionId: narra.id, date: today });
 const dose = () => ({ vaccine: unique('Vaccine '), dose: 1, status: 'complete' });
+
+async function givenRound(school) {
+  const round = { ...narraToday(school), ...dose() };
+  await school.nurse.call(healthApi.vaccinate, { ...round, givenTo: [school.student.id] });
+  return { ...round, round: roundKey(round) };
+}
 
 export default {
   'GET /health': { may: [...may, 'student'], sends: ({ student }) => ({ studentId: student.id }) },
@@ -23,6 +30,8 @@ export default {
     may,
     sends: (school) => ({ ...narraToday(school), ...dose(), givenTo: [school.student.id] }),
   },
+  'PUT /sections/{sectionId}/immunizations': { may, sends: givenRound },
+  'DELETE /sections/{sectionId}/immunizations': { may, sends: givenRound },
   ...recordAccess(visitsApi, may, ({ student, today }) => ({
     studentId: student.id,
     date: today,
