@@ -44,6 +44,7 @@ export type GradeCell = z.infer<typeof gradeCell>;
 const classHeading = z.object({
   classId: id,
   subjectName: z.string(),
+  teacherId: id.nullable(),
   teacherName: z.string().nullable(),
   quarters: z.array(quarter),
   yearLabel: z.string(),

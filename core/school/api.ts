@@ -106,7 +106,12 @@ export const sectionsApi = {
     needs: 'school.read',
     input: yearFilter,
     reply: z.array(
-      section.extend({ adviserName: z.string().nullable(), studentCount: z.int(), classCount: z.int() }),
+      section.extend({
+        adviserName: z.string().nullable(),
+        studentCount: z.int(),
+        classCount: z.int(),
+        own: z.boolean().describe('The caller advises it, or teaches in it'),
+      }),
     ),
   }),
   ...recordEndpoints('/sections', { noun: 'a section', needs: 'school.write', fields: sectionFields }),

@@ -31,5 +31,9 @@ export const schoolProblems = {
     'Units and quarters can’t change while a score of the class is locked',
     'Hindi mababago ang yunit at markahan habang may naka-lock na marka sa klase',
   ],
+  notYourStudent: [
+    'This student is not in a section that you advise or teach. Their adviser or the registrar can help.',
+    'Wala ang mag-aaral na ito sa seksyong hawak o tinuturuan mo. Makakatulong ang tagapayo niya o ang registrar.',
+  ],
   cannotMove: ['This can’t be changed once it is saved', 'Hindi na ito mababago kapag na-save na'],
 } satisfies Phrases;

@@ -159,6 +159,22 @@ test('a roster keeps a name that starts with = as text, and a teacher gets only 
   }
 });
 
+test('last year’s adviser gets today’s contacts neither on a profile nor in a roster', async () => {
+  const { admin, adviser, outsider, lastYear } = school;
+  const { id: sectionId } = await admin.call(sectionsApi.create, {
+    yearId: lastYear.id,
+    gradeLevel: 'Grade 8',
+    name: 'Acacia',
+    adviserId: adviser.user.id,
+  });
+  await admin.call(enrollmentsApi.create, { studentId: outsider.id, sectionId });
+
+  const profile = await adviser.send(studentsApi.profile, { studentId: outsider.id, yearId: lastYear.id });
+  expect(profile.body.code).toBe('notYourStudent');
+  expect((await adviser.send(printingApi.roster, { sectionId })).status).toBe(403);
+  expect((await admin.send(printingApi.roster, { sectionId })).status).toBe(200);
+});
+
 test('9,000 less 3,000 paid and a 1,000 discount is 5,000 in every file, and a voided receipt counts in none', async () => {
   const { cashier, student, year, lastYear } = school;
   const ofYear = { studentId: student.id, yearId: year.id };

@@ -33,6 +33,6 @@ export async function studentInReach(call: Call, named: string | undefined): Pro
     .select((eb) => coversSection(call, eb.ref('enrollments.sectionId')).as('covered'))
     .where('students.id', '=', named)
     .executeTakeFirstOrThrow();
-  if (!covered) throw new Refusal(403, 'forbidden');
+  if (!covered) throw new Refusal(403, call.reach === 'sections' ? 'notYourStudent' : 'forbidden');
   return named;
 }

@@ -1,6 +1,7 @@
 import { levelName, placementName } from '@talaan/core/school/levels';
 
 import type { PlannedFile } from '../http/fileRoute';
+import { Refusal } from '../http/refusal';
 import type { Call } from '../http/route';
 import { nameColumns, rosterOrder } from '../students/queries';
 import { sectionInReach, yearInReach } from './sections';
@@ -45,6 +46,8 @@ export async function planRoster(call: Call, sectionId?: string): Promise<Planne
   const t = wordsIn(language);
   const section = sectionId ? await sectionInReach(call, sectionId) : undefined;
   const { yearId, yearLabel } = section ?? (await yearInReach(call));
+  // Contacts are today's, so last year's teacher doesn't reach them.
+  if (call.reach !== 'school' && yearId !== call.caller.activeYearId) throw new Refusal(403, 'forbidden');
   return spreadsheet({
     title: t('roster'),
     about: section ? [placementName(section, language), yearLabel] : [yearLabel],

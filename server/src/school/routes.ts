@@ -2,6 +2,7 @@ import { schoolApi, sectionsApi, subjectsApi } from '@talaan/core/school/api';
 import { sql } from 'kysely';
 
 import { lockRecord, updateRecord } from '../db/records';
+import { coversSection } from '../http/reach';
 import { recordRoutes } from '../http/recordRoutes';
 import { route, type Area } from '../http/route';
 import { classRoutes } from './classes';
@@ -22,8 +23,8 @@ export const schoolArea: Area = {
     ),
     ...recordRoutes(subjectsApi, 'subjects'),
 
-    route(sectionsApi.list, ({ db, yearId }) =>
-      db
+    route(sectionsApi.list, (call) =>
+      call.db
         .selectFrom('sections')
         .leftJoin('users', 'users.id', 'sections.adviserId')
         .selectAll('sections')
@@ -31,8 +32,9 @@ export const schoolArea: Area = {
           'users.name as adviserName',
           studentCount,
           sql<number>`(select count(*) from classes where section_id = sections.id)`.as('classCount'),
+          coversSection({ ...call, reach: 'sections' }, sql.ref('sections.id')).as('own'),
         ])
-        .where('yearId', '=', yearId)
+        .where('yearId', '=', call.yearId)
         .orderBy('gradeLevel')
         .orderBy('sections.name')
         .execute(),
