@@ -25,11 +25,9 @@ export function wallClock(instant: Date, timeZone: string): WallClock {
       minute: '2-digit',
       second: '2-digit',
     });
-  const part = Object.fromEntries(format.formatToParts(instant).map(({ type, value }) => [type, value]));
-  const reading = {
-    date: `${part.year}-${part.month}-${part.day}`,
-    time: `${part.hour}:${part.minute}:${part.second}`,
-  };
+  // Not formatToParts, which Hermes on iOS lacks or gets wrong.
+  const [month, day, year, ...time] = format.format(instant).match(/\d+/g)!;
+  const reading = { date: `${year}-${month}-${day}`, time: time.join(':') };
   wallClocks.set(timeZone, { format, second, reading });
   return reading;
 }
