@@ -13,6 +13,8 @@ import { memoryStorage, startApp } from './renderApp';
 // Their native halves exist only on a device, and the browser tests cover the stream.
 jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ granted: true }),
+  AndroidImportance: {},
+  setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -49,6 +51,7 @@ test('the background task notifies once with the app closed, and a tap starts it
 
   AppState.currentState = 'active';
   const [[request]] = Notifications.scheduleNotificationAsync.mock.calls;
+  expect(Notifications.setNotificationChannelAsync.mock.lastCall[0]).toBe(request.trigger.channelId);
   Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
   startApp({ ...services, push });
   expect(await screen.findByText(body)).toBeOnTheScreen();

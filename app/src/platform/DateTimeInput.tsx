@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,11 +38,17 @@ export function DateTimeInput({
   const input = useInputStyles();
   const [draft, setDraft] = useState<Date | null>(null);
 
-  const open = () => setDraft(value ? parseISO(mode === 'date' ? value : `2000-01-01T${value}`) : new Date());
   const close = () => setDraft(null);
   function choose(picked: Date) {
     close();
-    onChange(format(picked, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'));
+    onChange(lightFormat(picked, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'));
+  }
+
+  function open() {
+    const start = value ? parseISO(mode === 'date' ? value : `2000-01-01T${value}`) : new Date();
+    if (Platform.OS === 'ios') return setDraft(start);
+    // As a component, Android's picker jumps back to its first value whenever the form redraws.
+    DateTimePickerAndroid.open({ mode, value: start, onValueChange: (_, picked) => choose(picked) });
   }
 
   return (
@@ -59,15 +65,7 @@ export function DateTimeInput({
         <IconButton icon="times" label={t('common.clear')} onPress={() => onChange(null)} />
       )}
 
-      {draft && Platform.OS === 'android' && (
-        <DateTimePicker
-          mode={mode}
-          value={draft}
-          onValueChange={(_, picked) => choose(picked)}
-          onDismiss={close}
-        />
-      )}
-      {draft && Platform.OS === 'ios' && (
+      {draft && (
         <Dialog
           title={label}
           onClose={close}

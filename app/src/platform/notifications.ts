@@ -7,6 +7,12 @@ import type { PushPermission } from '../notifications/pushChannel';
 
 const CHANNEL_ID = 'news';
 
+const setChannel = () =>
+  Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: t('notifications.caption'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
 export async function getPermission(): Promise<PushPermission> {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) return 'granted';
@@ -15,16 +21,15 @@ export async function getPermission(): Promise<PushPermission> {
 
 export async function requestPermission(): Promise<PushPermission> {
   // Android asks the user only once the app has a channel.
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t('notifications.caption'),
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+  await setChannel();
   await Notifications.requestPermissionsAsync();
   return getPermission();
 }
 
 export async function showNotification(news: News): Promise<void> {
   const { title, body } = describeNews(news);
+  // Before Android 13 there is no permission to ask for, so there may be no channel yet.
+  await setChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: String(news.seq),
     content: { title, body, data: news, sound: true },

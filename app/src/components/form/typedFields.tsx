@@ -44,7 +44,12 @@ export function TextField({
       <Input
         {...inputPropsOf(field, label)}
         {...keyboards[kind]}
-        {...(input.multiline && { onSubmitEditing: undefined, style: styles.multiline })}
+        // iOS keeps the caret above the keyboard only in a field that doesn't scroll by itself.
+        {...(input.multiline && {
+          onSubmitEditing: undefined,
+          scrollEnabled: false,
+          style: styles.multiline,
+        })}
         {...input}
         value={field.value ?? ''}
         onChangeText={(text) => field.onChange(text || null)}
