@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,server,dev}/**/*.test.ts'],
+    include: ['{app/src,core,server,dev}/**/*.test.ts'],
     setupFiles: 'server/test/support/seeded.ts',
     // Far from any school's zone, so that a date taken from the server's clock shows up as wrong.
     env: { TZ: 'America/Los_Angeles' },
