@@ -35,6 +35,13 @@
       div:has(> select:focus-visible) {
         outline: auto;
       }
+      /* A screen's title takes the focus only so that reading and tabbing start there. */
+      h1:focus {
+        outline: none;
+      }
+      main:focus-visible {
+        outline-offset: -2px;
+      }
       #printed {
         display: none;
       }

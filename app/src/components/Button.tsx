@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createContext, use, useState } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
 import { ApiError } from '../api/api';
@@ -13,10 +13,14 @@ import { Touchable } from './Touchable';
 
 const tones = { main: 'onFill', soft: 'accent', plain: 'accent', danger: 'danger' } as const;
 
-interface Props {
+export interface Action {
+  icon: string;
   label: string;
   /** While a returned promise runs, the button is busy and ignores presses. Its ApiError becomes a toast. */
   onPress: () => unknown;
+}
+
+interface Props extends Omit<Action, 'icon'> {
   kind?: keyof typeof tones;
   icon?: string;
   /** For screen readers, where the label alone doesn't say what it acts on. */
@@ -30,15 +34,14 @@ interface Props {
 
 const focus = (button: View | null) => button?.focus();
 
-export function Button(props: Props) {
-  const { label, onPress, kind = 'main', icon, spokenLabel, busy, disabled, grow, autoFocus } = props;
-  const theme = useTheme();
-  const [running, setRunning] = useState(false);
-  const waiting = running || !!busy;
-  const tone = tones[kind];
+/** Set in a phone's footer, where the main button takes the spare width and one that wraps fills its line. */
+export const ButtonsFillRow = createContext(false);
 
-  async function press() {
-    const work = waiting ? undefined : onPress();
+export function usePress() {
+  const [running, setRunning] = useState(false);
+
+  async function press(onPress: Action['onPress']) {
+    const work = onPress();
     if (!(work instanceof Promise)) return;
     setRunning(true);
     try {
@@ -51,19 +54,31 @@ export function Button(props: Props) {
     }
   }
 
+  return { running, press };
+}
+
+export function Button(props: Props) {
+  const { label, onPress, kind = 'main', icon, spokenLabel, busy, disabled, grow, autoFocus } = props;
+  const theme = useTheme();
+  const { running, press } = usePress();
+  const fillsRow = use(ButtonsFillRow) && kind !== 'plain';
+  const waiting = running || !!busy;
+  const tone = tones[kind];
+
   return (
     <Touchable
       ref={autoFocus && hasMouse ? focus : undefined}
       aria-label={spokenLabel ?? label}
       aria-busy={waiting}
       disabled={disabled}
-      onPress={press}
+      onPress={() => !waiting && press(onPress)}
       style={[
         styles.button,
         kind === 'plain'
           ? styles.plain
           : { backgroundColor: kind === 'main' ? theme.fill : theme[tone].tint },
-        grow && styles.grow,
+        (grow || fillsRow) && styles.grow,
+        fillsRow && kind === 'main' && styles.growFirst,
         disabled && styles.disabled,
       ]}
     >
@@ -89,6 +104,7 @@ const styles = StyleSheet.create({
   },
   plain: { paddingHorizontal: spacing.sm },
   grow: { flexGrow: 1 },
+  growFirst: { flexGrow: 100 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

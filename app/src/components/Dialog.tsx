@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusReturn } from '../platform/focus';
 import { radius, spacing } from '../theme/tokens';
-import { themedStyles } from '../theme/useTheme';
+import { themedStyles, useIsWide } from '../theme/useTheme';
 import { Card } from './Card';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -12,11 +15,17 @@ interface Props {
   /** Escape, or Android's Back. */
   onClose: () => void;
   actions: ReactNode;
+  /** For a choice that takes one tap. On a phone it lies along the bottom edge, and a tap outside closes it. */
+  sheet?: boolean;
   children?: ReactNode;
 }
 
-export function Dialog({ title, onClose, actions, children }: Props) {
+export function Dialog({ title, onClose, actions, sheet, children }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const atBottom = !useIsWide() && sheet;
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -26,8 +35,11 @@ export function Dialog({ title, onClose, actions, children }: Props) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
-          <Card style={styles.card}>
+        <ScrollView
+          contentContainerStyle={atBottom ? styles.bottom : styles.centre}
+          keyboardShouldPersistTaps="handled"
+        >
+          <Card style={[styles.card, atBottom && [styles.sheet, { paddingBottom: bottom + spacing.md }]]}>
             <Text variant="heading" role="heading" aria-level={2}>
               {title}
             </Text>
@@ -36,6 +48,14 @@ export function Dialog({ title, onClose, actions, children }: Props) {
               {actions}
             </Row>
           </Card>
+          {atBottom && (
+            <Pressable
+              role="button"
+              aria-label={t('common.dismiss')}
+              onPress={onClose}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>
@@ -51,6 +71,7 @@ const useStyles = themedStyles((theme) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 64,
   },
+  bottom: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', paddingTop: 64 },
   card: {
     width: '100%',
     maxWidth: 440,
@@ -58,5 +79,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: radius.xl,
     boxShadow: theme.raised,
   },
+  sheet: { zIndex: 1, paddingHorizontal: spacing.lg, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   actions: { marginTop: spacing.sm },
 }));

@@ -9,7 +9,10 @@ import { Button } from './Button';
 
 const icons = { pdf: 'file-pdf', xlsx: 'file-excel' };
 
-interface Props<E extends FileEndpoint> extends Omit<ComponentProps<typeof Button>, 'onPress' | 'icon'> {
+interface Props<E extends FileEndpoint> extends Omit<
+  ComponentProps<typeof Button>,
+  'onPress' | 'icon' | 'kind'
+> {
   endpoint: E;
   sent: Sent<E>;
 }
@@ -20,6 +23,6 @@ export function DownloadButton<E extends FileEndpoint>({ endpoint, sent, ...butt
   const { roles } = useMe();
   if (endpoint.needs !== 'nothing' && !may(roles, endpoint.needs)) return null;
   return (
-    <Button kind="soft" {...button} icon={icons[endpoint.file]} onPress={() => download(endpoint, sent)} />
+    <Button kind="plain" {...button} icon={icons[endpoint.file]} onPress={() => download(endpoint, sent)} />
   );
 }

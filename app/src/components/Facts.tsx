@@ -1,21 +1,27 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import { Text } from './Text';
 
 export const NO_VALUE = '—';
 
-/** Labelled values, in as many columns as fit. */
+/** A longer label wraps, so that only a long value takes a whole line. */
+const LABEL_SHARE = 0.37;
+
+/** Labelled values in two columns. A value too long for its column gets a line of its own. */
 export function Facts({
   facts,
 }: {
   facts: [label: string, value: string | null | undefined, note?: string][];
 }) {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View style={styles.grid}>
       {facts.map(([label, value, note]) => (
-        <View key={label} style={[styles.fact, (value?.length ?? 0) > 18 && styles.long]}>
-          <Text variant="label">{label}</Text>
+        <View key={label} style={styles.fact}>
+          <Text variant="label" style={{ maxWidth: LABEL_SHARE * width * fontScale }}>
+            {label}
+          </Text>
           <Text selectable>{value || NO_VALUE}</Text>
           {!!note && <Text variant="caption">{note}</Text>}
         </View>
@@ -26,6 +32,5 @@ export function Facts({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
-  fact: { width: '50%', gap: 2, paddingRight: spacing.sm },
-  long: { minWidth: 240 },
+  fact: { minWidth: '50%', maxWidth: '100%', gap: 2, paddingRight: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { Words } from './Words';
 
 export interface ListRowProps {
   title: string;
@@ -23,11 +24,11 @@ export function ListRow({ title, plain, body, detail, leading, trailing, onPress
     <>
       {leading}
       <Row style={styles.middle}>
-        <View style={styles.words}>
+        <Words room={130} style={styles.words}>
           <Text variant={plain ? 'body' : 'strong'}>{title}</Text>
           {!!body && <Text>{body}</Text>}
           {!!detail && <Text variant="caption">{detail}</Text>}
-        </View>
+        </Words>
         {trailing}
       </Row>
     </>
@@ -44,5 +45,5 @@ export function ListRow({ title, plain, body, detail, leading, trailing, onPress
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   middle: { flex: 1 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
+  words: { gap: 2 },
 });

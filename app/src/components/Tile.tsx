@@ -39,9 +39,11 @@ function Figure({ value }: { value: string }) {
 }
 
 export function Tile({ icon, tone, title, value, caption, onPress }: Props) {
+  // All of a grid's titles go under their icons together, before the longest must.
+  const stacked = useWindowDimensions().width < 360;
   return (
     <Touchable onPress={onPress} style={[useCardStyles().card, styles.tile, !!value && styles.withValue]}>
-      <Row>
+      <Row style={stacked && styles.stacked}>
         <IconSquare name={icon} tone={tone} />
         {!!value && <Text variant="strong">{title}</Text>}
       </Row>
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
   slot: { padding: spacing.md / 2 },
   tile: { flexGrow: 1 },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
   withValue: { justifyContent: 'space-between' },
   words: { gap: 2 },
 });

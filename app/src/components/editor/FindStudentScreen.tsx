@@ -1,14 +1,14 @@
 import { sectionsApi } from '@talaan/core/school/api';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { mapRead, useRead } from '../../hooks/useRead';
 import { useYear } from '../../hooks/useYear';
+import type { Action } from '../Button';
 import { Screen } from '../frame/Screen';
-import { Row } from '../Row';
 import { Select } from '../Select';
+import { Toolbar } from '../Toolbar';
 import { StudentResults, StudentSearchBox, useStudentSearch } from './StudentSearch';
 
 export function useSectionOptions(yearId: string | undefined) {
@@ -25,13 +25,13 @@ interface Props {
   title: string;
   subtitle?: string;
   onOpen: (studentId: string) => void;
-  actions?: ReactNode;
-  /** Stands beside the choice of section, and gets the chosen one. */
-  SectionAction?: ComponentType<{ sectionId?: string }>;
+  mainAction?: Action | false;
+  /** They stand beside the choice of section, and get the chosen one. */
+  actions?: (sectionId?: string) => Action[];
 }
 
 /** The editor's first step. */
-export function FindStudentScreen({ title, subtitle, onOpen, actions, SectionAction }: Props) {
+export function FindStudentScreen({ title, subtitle, onOpen, mainAction, actions }: Props) {
   const { t } = useTranslation();
   const sections = useSectionOptions(useYear().yearId).data ?? [];
   const [chosenSection, setSection] = useState('');
@@ -41,26 +41,28 @@ export function FindStudentScreen({ title, subtitle, onOpen, actions, SectionAct
   const top = (
     <>
       <StudentSearchBox search={search} />
-      <Row align="spread">
-        <Row style={styles.ofSection}>
-          <Select
-            pill="accent"
-            label={t('school.section')}
-            options={[{ value: '', label: t('students.allSections') }, ...sections]}
-            value={sectionId ?? ''}
-            onChange={setSection}
-          />
-          {SectionAction && <SectionAction sectionId={sectionId} />}
-        </Row>
-        {actions}
-      </Row>
+      <Toolbar actions={actions?.(sectionId) ?? []}>
+        <Select
+          pill="accent"
+          label={t('school.section')}
+          options={[{ value: '', label: t('students.allSections') }, ...sections]}
+          value={sectionId ?? ''}
+          onChange={setSection}
+        />
+      </Toolbar>
     </>
   );
   return (
-    <Screen title={title} subtitle={subtitle} yearPicker read={search.read} top={top} page={search.turns}>
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      yearPicker
+      read={search.read}
+      top={top}
+      mainAction={mainAction}
+      page={search.turns}
+    >
       <StudentResults search={search} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ ofSection: { flexShrink: 1 } });

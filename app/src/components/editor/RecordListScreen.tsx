@@ -1,10 +1,8 @@
-import { Button } from '../Button';
 import { ListCard } from '../Card';
 import { Screen, type ScreenProps } from '../frame/Screen';
 import { ListRow, type ListRowProps } from '../ListRow';
-import { Row } from '../Row';
 
-interface Props<Item> extends Omit<ScreenProps<Item[]>, 'children' | 'top'> {
+interface Props<Item> extends Omit<ScreenProps<Item[]>, 'children' | 'mainAction'> {
   addLabel: string;
   rowOf: (record: Item) => ListRowProps;
   /** Opens a record's form, or with no id an empty one. Left out where the user may only read. */
@@ -18,13 +16,8 @@ export function RecordListScreen<Item extends { id: string }>({
   onEdit,
   ...screen
 }: Props<Item>) {
-  const add = onEdit && (
-    <Row align="end">
-      <Button icon="plus" label={addLabel} onPress={() => onEdit()} />
-    </Row>
-  );
   return (
-    <Screen {...screen} top={add}>
+    <Screen {...screen} mainAction={onEdit && { icon: 'plus', label: addLabel, onPress: () => onEdit() }}>
       {(records) => (
         <ListCard>
           {records.map((record) => (

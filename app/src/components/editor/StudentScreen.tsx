@@ -7,8 +7,11 @@ import { useRead } from '../../hooks/useRead';
 import { useYear } from '../../hooks/useYear';
 import { useModules } from '../../navigation/modules';
 import { replaceWith } from '../../navigation/routes';
+import { useIsWide } from '../../theme/useTheme';
 import { Choices } from '../Choices';
 import { Screen, type ScreenProps } from '../frame/Screen';
+import { Row } from '../Row';
+import { Select } from '../Select';
 import { useStudentDetail } from './StudentSearch';
 
 export function useStudentIdentity(studentId: string | undefined) {
@@ -34,6 +37,11 @@ export function StudentScreen<Data>({
     studentPage ? { value: studentPage.route, label: t(studentPage.title) } : [],
   );
 
+  const label = t('students.records');
+  const chosen = pages.find(({ value }) => value === here)?.value;
+  const open = (route: NonNullable<typeof chosen>) => navigation.dispatch(replaceWith(route, { studentId }));
+  const fitOneLine = useIsWide() || pages.length <= 3;
+
   return (
     <Screen
       {...screen}
@@ -41,14 +49,15 @@ export function StudentScreen<Data>({
       subtitle={student && detailOf(student)}
       top={
         <>
-          {pages.length > 1 && (
-            <Choices
-              label={t('students.records')}
-              options={pages}
-              chosen={pages.find(({ value }) => value === here)?.value ?? null}
-              onPress={(route) => navigation.dispatch(replaceWith(route, { studentId }))}
-            />
-          )}
+          {chosen &&
+            pages.length > 1 &&
+            (fitOneLine ? (
+              <Choices label={label} options={pages} chosen={chosen} onPress={open} />
+            ) : (
+              <Row>
+                <Select pill="accent" label={label} options={pages} value={chosen} onChange={open} />
+              </Row>
+            ))}
           {top}
         </>
       }

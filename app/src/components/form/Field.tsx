@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { NO_VALUE } from '../Facts';
 import { Text } from '../Text';
+import { Words } from '../Words';
 import { FormContext } from './useSavingForm';
 
 export interface FieldProps {
@@ -84,8 +85,8 @@ export function Field({ label, hint, optional, error, theirs, children }: Props)
 export function FieldPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
   return (
     <View style={styles.pair}>
-      <View style={styles.half}>{first}</View>
-      <View style={styles.half}>{second}</View>
+      <Words room={220}>{first}</Words>
+      <Words room={220}>{second}</Words>
     </View>
   );
 }
@@ -93,5 +94,4 @@ export function FieldPair({ children: [first, second] }: { children: [ReactNode,
 const styles = StyleSheet.create({
   field: { gap: 6 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
 });

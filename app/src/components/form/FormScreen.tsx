@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsWide } from '../../theme/useTheme';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Screen, type ScreenProps } from '../frame/Screen';
@@ -21,7 +20,6 @@ export function FormProblem({ form }: { form: SavingForm }) {
 
 export function FormScreen<Data>({ form, submitLabel, actions, ...screen }: Props<Data>) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const footer = (!form.readOnly || actions) && (
     <>
       <FormProblem form={form} />
@@ -30,7 +28,7 @@ export function FormScreen<Data>({ form, submitLabel, actions, ...screen }: Prop
         {!form.readOnly && (
           <Button
             label={submitLabel ?? t('common.save')}
-            grow={!isWide}
+
             busy={form.saving}
             onPress={form.submit}
           />

@@ -9,6 +9,10 @@ import { Gradient } from '../Gradient';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { Words } from '../Words';
+
+/** The header doesn't scroll away, so a title with more letters than this is set smaller. */
+const LONG_TITLE = 28;
 
 interface Props {
   title: string;
@@ -23,6 +27,7 @@ export function Header({ title, subtitle, leading, column, children }: Props) {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isPushed = useNavigationState(({ type, routes }) => type === 'stack' && routes[0]?.key !== key);
+  const isLong = title.length > LONG_TITLE;
 
   return (
     <Gradient role="banner" style={{ paddingTop: useSafeAreaInsets().top }}>
@@ -38,8 +43,14 @@ export function Header({ title, subtitle, leading, column, children }: Props) {
           leading
         )}
         <Row style={styles.rest}>
-          <View style={styles.words}>
-            <Text variant="title" tone="onFill" role="heading" aria-level={1} maxFontSizeMultiplier={1.4}>
+          <Words room={isLong ? 200 : Math.min(140, 60 + title.length * 6)}>
+            <Text
+              variant={isLong ? 'heading' : 'title'}
+              tone="onFill"
+              role="heading"
+              aria-level={1}
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </Text>
             {!!subtitle && (
@@ -47,7 +58,7 @@ export function Header({ title, subtitle, leading, column, children }: Props) {
                 {subtitle}
               </Text>
             )}
-          </View>
+          </Words>
           <Row>{children}</Row>
         </Row>
       </View>
@@ -64,5 +75,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   rest: { flex: 1 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
@@ -6,13 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isOffline } from '../../api/api';
 import type { Read } from '../../hooks/useRead';
+import { FocusScope } from '../../platform/focus';
 import { hasMouse, verticalPanOnly } from '../../platform/page';
 import { PullToRefresh } from '../../platform/PullToRefresh';
 import { READABLE_WIDTH, spacing, TABLE_WIDTH } from '../../theme/tokens';
-import { themedStyles } from '../../theme/useTheme';
+import { themedStyles, useIsWide } from '../../theme/useTheme';
+import { Button, type Action } from '../Button';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { YearPicker } from '../YearPicker';
+import { Footer } from './Footer';
 import { Header } from './Header';
 import { OfflineBar } from './OfflineBar';
 import { Unloaded } from './Unloaded';
@@ -33,6 +36,8 @@ export interface ScreenProps<Data> {
   top?: ReactNode;
   /** Which page of a long list shows. Turning it scrolls back to the top. */
   page?: number;
+  /** What the screen is mostly used for. It is under the thumb on a phone, and in the header at a desk. */
+  mainAction?: Action | false;
   /** Pinned under the content, above the keyboard. */
   footer?: ReactNode;
   children?: ReactNode | ((data: Data) => ReactNode);
@@ -51,6 +56,7 @@ export function Screen<Data>(props: ScreenProps<Data>) {
     empty,
     top,
     page,
+    mainAction,
     footer,
     children,
   } = props;
@@ -58,10 +64,8 @@ export function Screen<Data>(props: ScreenProps<Data>) {
   const styles = useStyles();
   const { refreshing, refresh } = useRefresh();
   const insets = useSafeAreaInsets();
-  const overTabBar = useNavigationState(({ type }) => type === 'tab');
+  const isWide = useIsWide();
   const column = [styles.column, { maxWidth: wide ? TABLE_WIDTH : READABLE_WIDTH }];
-  // Keeps the keyboard's focus out of the tabs beside this one.
-  const inert = !useIsFocused();
   const data = read?.data as Data;
   const loaded = !read || data !== undefined;
 
@@ -73,35 +77,37 @@ export function Screen<Data>(props: ScreenProps<Data>) {
   }
 
   return (
-    <KeyboardAvoidingView
-      {...{ inert }}
-      behavior="padding"
-      style={[styles.page, verticalPanOnly, { paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
-      <Header title={title} subtitle={subtitle} leading={leading} column={column}>
-        {yearPicker && <YearPicker />}
-        {headerAction}
-        {read && hasMouse && (
-          <IconButton icon="sync-alt" tone="onFill" label={t('common.refresh')} onPress={refresh} />
-        )}
-      </Header>
-      <PullToRefresh
-        key={page}
-        role="main"
-        refreshing={refreshing}
-        onRefresh={read && refresh}
-        keyboardShouldPersistTaps="handled"
+    <FocusScope active={useIsFocused()}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.page, verticalPanOnly, { paddingLeft: insets.left, paddingRight: insets.right }]}
       >
-        <View style={[column, styles.content]}>
-          {top}
-          {content()}
-        </View>
-      </PullToRefresh>
-      {loaded && read && isOffline(read.failure) && <OfflineBar updatedAt={read.updatedAt} />}
-      <View style={[loaded && !!footer && styles.footer, !overTabBar && { paddingBottom: insets.bottom }]}>
-        {loaded && !!footer && <View style={[column, styles.footerContent]}>{footer}</View>}
-      </View>
-    </KeyboardAvoidingView>
+        <Header title={title} subtitle={subtitle} leading={leading} column={column}>
+          {isWide && mainAction && <Button kind="soft" {...mainAction} />}
+          {yearPicker && <YearPicker />}
+          {headerAction}
+          {read && hasMouse && (
+            <IconButton icon="sync-alt" tone="onFill" label={t('common.refresh')} onPress={refresh} />
+          )}
+        </Header>
+        <PullToRefresh
+          key={page}
+          role="main"
+          refreshing={refreshing}
+          onRefresh={read && refresh}
+          keyboardShouldPersistTaps="handled"
+        >
+          <View style={[column, styles.content]}>
+            {top}
+            {content()}
+          </View>
+        </PullToRefresh>
+        {loaded && read && isOffline(read.failure) && <OfflineBar updatedAt={read.updatedAt} />}
+        <Footer column={column}>
+          {!isWide && mainAction ? <Button {...mainAction} /> : loaded && footer}
+        </Footer>
+      </KeyboardAvoidingView>
+    </FocusScope>
   );
 }
 
@@ -109,6 +115,4 @@ const useStyles = themedStyles((theme) => ({
   page: { flex: 1, backgroundColor: theme.page },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg },
   content: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xl },
-  footer: { borderTopWidth: 1, borderTopColor: theme.line, backgroundColor: theme.card },
-  footerContent: { gap: spacing.sm, paddingVertical: spacing.md },
 }));

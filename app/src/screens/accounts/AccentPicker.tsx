@@ -25,7 +25,7 @@ export function AccentPicker() {
           <Gradient colors={[accents[accent].from, accents[accent].to]} style={styles.swatch}>
             {accent === chosen && <Icon name="check" tone="onFill" />}
           </Gradient>
-          <Text variant="caption" style={styles.name}>
+          <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.name}>
             {accent}
           </Text>
         </Touchable>

@@ -10,11 +10,11 @@ import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/frame/Screen';
 import { Initials } from '../../components/Initials';
 import { ListRow } from '../../components/ListRow';
-import { Row } from '../../components/Row';
 import { SearchBox } from '../../components/SearchBox';
+import { Toolbar } from '../../components/Toolbar';
 import { dotted } from '../../hooks/useFormat';
 import { mapRead, useRead } from '../../hooks/useRead';
-import { ImportButtons } from '../imports/ImportButtons';
+import { useImportActions } from '../imports/useImportActions';
 import { roleNames } from './roleNames';
 
 export function AccountListScreen() {
@@ -30,21 +30,14 @@ export function AccountListScreen() {
   const top = (
     <>
       <SearchBox label={t('accounts.findStaff')} value={search} onChangeText={setSearch} />
-      <Row align="spread">
+      <Toolbar actions={useImportActions('staff')}>
         <Button
-          kind="soft"
+          kind="plain"
+          icon="user-graduate"
           label={t('accounts.studentAccounts')}
           onPress={() => navigation.navigate('StudentList')}
         />
-        <Row>
-          <ImportButtons group="staff" />
-          <Button
-            icon="plus"
-            label={t('accounts.addStaff')}
-            onPress={() => navigation.navigate('AccountForm', {})}
-          />
-        </Row>
-      </Row>
+      </Toolbar>
     </>
   );
   return (
@@ -53,6 +46,11 @@ export function AccountListScreen() {
       subtitle={t('accounts.caption')}
       read={matching}
       top={top}
+      mainAction={{
+        icon: 'plus',
+        label: t('accounts.addStaff'),
+        onPress: () => navigation.navigate('AccountForm', {}),
+      }}
       empty={{ icon: 'user-shield', title: t('accounts.noStaffMatch') }}
     >
       {(accounts) => (

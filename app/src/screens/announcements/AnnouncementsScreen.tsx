@@ -3,11 +3,9 @@ import { announcementsApi } from '@talaan/core/announcements/api';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Screen } from '../../components/frame/Screen';
 import { Pager } from '../../components/Pager';
-import { Row } from '../../components/Row';
 import { useRead } from '../../hooks/useRead';
 import { useMay } from '../../hooks/useSession';
 import { useYear } from '../../hooks/useYear';
@@ -36,20 +34,14 @@ export function AnnouncementsScreen() {
         title: t('announcements.empty'),
         when: ({ announcements }) => page === 1 && announcements.length === 0,
       }}
-      top={
-        <>
-          {mayPost && (
-            <Row align="end">
-              <Button
-                icon="plus"
-                label={t('announcements.new')}
-                onPress={() => navigation.navigate('AnnouncementForm', {})}
-              />
-            </Row>
-          )}
-          {!read.data && read.failure && pager}
-        </>
+      mainAction={
+        mayPost && {
+          icon: 'plus',
+          label: t('announcements.new'),
+          onPress: () => navigation.navigate('AnnouncementForm', {}),
+        }
       }
+      top={!read.data && read.failure && pager}
     >
       {({ announcements }) => (
         <>

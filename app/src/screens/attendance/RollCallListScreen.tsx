@@ -10,15 +10,14 @@ import { Checkbox } from '../../components/Checkbox';
 import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/frame/Screen';
 import { ListRow } from '../../components/ListRow';
-import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { Toolbar } from '../../components/Toolbar';
 import { dotted, useFormat } from '../../hooks/useFormat';
 import { useRead } from '../../hooks/useRead';
 import { DayPicker } from './calendar/DayPicker';
 import { rollChip } from './looks';
 
 const links = [
-  { route: 'AttendanceSearch', icon: 'search', label: 'grades.findStudent' },
   { route: 'FollowUps', icon: 'user-clock', label: 'attendance.followUps' },
   { route: 'NoClassDayList', icon: 'calendar-times', label: 'attendance.noClassDays' },
   { route: 'MonthForm', icon: 'file-excel', label: 'printing.monthForm' },
@@ -79,17 +78,20 @@ export function RollCallListScreen() {
         hint: t('grades.noClassesHint'),
       }}
       top={
-        <Row>
-          {links.map(({ route, icon, label }) => (
-            <Button
-              key={route}
-              kind="soft"
-              icon={icon}
-              label={t(label)}
-              onPress={() => navigation.navigate(route)}
-            />
-          ))}
-        </Row>
+        <Toolbar
+          actions={links.map(({ route, icon, label }) => ({
+            icon,
+            label: t(label),
+            onPress: () => navigation.navigate(route),
+          }))}
+        >
+          <Button
+            kind="plain"
+            icon="search"
+            label={t('grades.findStudent')}
+            onPress={() => navigation.navigate('AttendanceSearch')}
+          />
+        </Toolbar>
       }
     >
       {(day) => <SectionRolls {...day} />}

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { StudentScreen } from '../../components/editor/StudentScreen';
-import { Row } from '../../components/Row';
 import { useMay } from '../../hooks/useSession';
 import { useYear } from '../../hooks/useYear';
 import { AttendanceYear } from './calendar/AttendanceYear';
@@ -16,13 +14,9 @@ export function StudentAttendanceScreen({ studentId }: { studentId: string }) {
   const edit = useMay('attendance.write')
     ? (date?: string) => navigation.navigate('AttendanceForm', { studentId, date })
     : undefined;
-  const add = edit && (
-    <Row align="end">
-      <Button icon="plus" label={t('attendance.markDay')} onPress={() => edit()} />
-    </Row>
-  );
+  const add = edit && { icon: 'plus', label: t('attendance.markDay'), onPress: () => edit() };
   return (
-    <StudentScreen studentId={studentId} top={add} {...useAttendanceYear(studentId)}>
+    <StudentScreen studentId={studentId} mainAction={add} {...useAttendanceYear(studentId)}>
       {(packed) => <AttendanceYear key={yearId} packed={packed} onEdit={edit} />}
     </StudentScreen>
   );

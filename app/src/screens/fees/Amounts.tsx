@@ -2,7 +2,9 @@ import { formatPesos } from '@talaan/core/fees/words';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, type ChipProps } from '../../components/Chip';
+import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { Words } from '../../components/Words';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 
@@ -27,14 +29,16 @@ interface LineProps {
 
 export function AmountLine({ label, amount, tone, strong }: LineProps) {
   return (
-    <View accessible style={styles.line}>
-      <Text variant={strong ? 'strong' : 'caption'} tone={tone} style={styles.label}>
-        {label}
-      </Text>
+    <Row accessible align="end" style={styles.line}>
+      <Words room={100}>
+        <Text variant={strong ? 'strong' : 'caption'} tone={tone}>
+          {label}
+        </Text>
+      </Words>
       <Text variant={strong ? 'strong' : 'body'} tone={tone} style={styles.digits}>
         {formatPesos(amount)}
       </Text>
-    </View>
+    </Row>
   );
 }
 
@@ -51,8 +55,7 @@ export function RowAmount({ amount, chip }: { amount: number; chip?: ChipProps }
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
+  line: { rowGap: 0 },
   digits: { fontVariant: ['tabular-nums'] },
   end: { alignItems: 'flex-end', gap: spacing.xs, marginLeft: 'auto' },
 });

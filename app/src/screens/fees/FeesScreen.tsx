@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/frame/Screen';
-import { Row } from '../../components/Row';
 import { mapRead } from '../../hooks/useRead';
 import { StatementButton } from '../printing/StatementButton';
 import { BalanceCard } from './account/BalanceCard';
@@ -43,9 +42,7 @@ export function FeesScreen() {
           ) : (
             <EmptyState icon="receipt" title={t(`fees.none_${list}`)} />
           )}
-          <Row align="end">
-            <StatementButton />
-          </Row>
+          <StatementButton />
         </>
       )}
     </Screen>

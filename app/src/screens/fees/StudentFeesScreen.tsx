@@ -48,27 +48,24 @@ export function StudentFeesScreen({ studentId }: { studentId: string }) {
         <>
           <OtherYears glance={account} />
           <BalanceCard account={account} />
-          <Row>
-            {editing && (
-              <>
+          {editing && (
+            <Row>
+              <Button
+                autoFocus
+                icon="cash-register"
+                label={t('fees.takePayment')}
+                onPress={() => navigation.navigate('PaymentForm', editing)}
+              />
+              {account.balance < 0 && (
                 <Button
-                  autoFocus
-                  icon="cash-register"
-                  label={t('fees.takePayment')}
-                  onPress={() => navigation.navigate('PaymentForm', editing)}
+                  kind="soft"
+                  icon="exchange-alt"
+                  label={t('fees.moveCredit')}
+                  onPress={() => navigation.navigate('CreditMoveForm', editing)}
                 />
-                {account.balance < 0 && (
-                  <Button
-                    kind="soft"
-                    icon="exchange-alt"
-                    label={t('fees.moveCredit')}
-                    onPress={() => navigation.navigate('CreditMoveForm', editing)}
-                  />
-                )}
-              </>
-            )}
-            <StatementButton studentId={studentId} />
-          </Row>
+              )}
+            </Row>
+          )}
           <FeeListChoices chosen={list} onChoose={setList} />
           <RecordList
             title={t(`fees.${list}`)}
@@ -77,6 +74,7 @@ export function StudentFeesScreen({ studentId }: { studentId: string }) {
             emptyText={t(`fees.none_${list}`)}
             onEdit={edit}
           />
+          <StatementButton studentId={studentId} />
         </>
       )}
     </StudentScreen>

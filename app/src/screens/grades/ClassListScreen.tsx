@@ -6,14 +6,13 @@ import type { GradingScheme } from '@talaan/core/school/api';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
 import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/frame/Screen';
 import { ListRow } from '../../components/ListRow';
-import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { Toolbar } from '../../components/Toolbar';
 import { dotted, useFormat } from '../../hooks/useFormat';
 import { useRead } from '../../hooks/useRead';
 import { useYear } from '../../hooks/useYear';
@@ -40,15 +39,17 @@ function ClassesByQuarter({ classes, scheme }: { classes: ClassProgress[]; schem
 
   return (
     <>
-      <Row align="spread">
+      <Toolbar
+        actions={[
+          {
+            icon: 'search',
+            label: t('grades.findStudent'),
+            onPress: () => navigation.navigate('GradeSearch'),
+          },
+        ]}
+      >
         <QuarterChoices scheme={scheme} chosen={quarter} onPress={setQuarter} />
-        <Button
-          kind="soft"
-          icon="search"
-          label={t('grades.findStudent')}
-          onPress={() => navigation.navigate('GradeSearch')}
-        />
-      </Row>
+      </Toolbar>
       <Checkbox
         label={t('grades.onlyOpen')}
         detail={t('grades.lockedClasses', {

@@ -81,7 +81,7 @@ export function GradesScreen() {
 
 const styles = StyleSheet.create({
   subject: { gap: 6, paddingVertical: spacing.md },
-  figures: { alignItems: 'flex-start' },
-  quarter: { minWidth: 38, gap: 5 },
+  figures: { alignItems: 'flex-start', columnGap: spacing.xs },
+  quarter: { minWidth: '14%', gap: 5 },
   final: { flexGrow: 1, alignItems: 'flex-end', gap: 2 },
 });

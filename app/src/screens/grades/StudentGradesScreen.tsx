@@ -28,45 +28,52 @@ export function StudentGradesScreen({ studentId }: { studentId: string }) {
     <StudentScreen
       studentId={studentId}
       yearPicker
-      top={<ReportCardButton studentId={studentId} />}
+
       read={useRead(gradesApi.ofStudent, { studentId, yearId: useYear().yearId })}
       empty={{ icon: 'graduation-cap', title: t('grades.noClasses'), hint: t('grades.noClassesHint') }}
     >
       {(classes) => (
-        <ListCard>
-          {classes.map(({ classId, subjectName, teacherName, grades, ...taken }) => (
-            <View key={classId} style={styles.subject}>
-              <ListRow
-                title={subjectName}
-                detail={teacherName}
-                trailing={<FinalGrade {...lockedStanding(grades, taken)} scheme={taken} />}
-              />
-              <Row>
-                {taken.quarters.map((quarter) => {
-                  const grade = grades.find((one) => one.quarter === quarter);
-                  const name = quarterName(quarter, taken);
-                  const state = grade && t(grade.locked ? 'grades.state_locked' : 'grades.state_draft');
-                  return (
-                    <Touchable
-                      key={quarter}
-                      aria-label={dotted(`${subjectName} ${name}`, grade && formatShort(grade.score), state)}
-                      onPress={() =>
-                        navigation.navigate('GradeForm', { studentId, classId, quarter: String(quarter) })
-                      }
-                      style={styles.quarter}
-                    >
-                      <Row style={styles.name}>
-                        {grade && <Icon name={grade.locked ? 'lock' : 'pen'} size={9} />}
-                        <Text variant="label">{name}</Text>
-                      </Row>
-                      <Score score={grade?.score} />
-                    </Touchable>
-                  );
-                })}
-              </Row>
-            </View>
-          ))}
-        </ListCard>
+        <>
+          <ListCard>
+            {classes.map(({ classId, subjectName, teacherName, grades, ...taken }) => (
+              <View key={classId} style={styles.subject}>
+                <ListRow
+                  title={subjectName}
+                  detail={teacherName}
+                  trailing={<FinalGrade {...lockedStanding(grades, taken)} scheme={taken} />}
+                />
+                <Row>
+                  {taken.quarters.map((quarter) => {
+                    const grade = grades.find((one) => one.quarter === quarter);
+                    const name = quarterName(quarter, taken);
+                    const state = grade && t(grade.locked ? 'grades.state_locked' : 'grades.state_draft');
+                    return (
+                      <Touchable
+                        key={quarter}
+                        aria-label={dotted(
+                          `${subjectName} ${name}`,
+                          grade && formatShort(grade.score),
+                          state,
+                        )}
+                        onPress={() =>
+                          navigation.navigate('GradeForm', { studentId, classId, quarter: String(quarter) })
+                        }
+                        style={styles.quarter}
+                      >
+                        <Row style={styles.name}>
+                          {grade && <Icon name={grade.locked ? 'lock' : 'pen'} size={9} />}
+                          <Text variant="label">{name}</Text>
+                        </Row>
+                        <Score score={grade?.score} />
+                      </Touchable>
+                    );
+                  })}
+                </Row>
+              </View>
+            ))}
+          </ListCard>
+          <ReportCardButton studentId={studentId} />
+        </>
       )}
     </StudentScreen>
   );

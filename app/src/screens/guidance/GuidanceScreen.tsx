@@ -3,7 +3,6 @@ import { guidanceApi } from '@talaan/core/guidance/api';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Screen } from '../../components/frame/Screen';
 import { ListRow } from '../../components/ListRow';
@@ -26,14 +25,12 @@ export function GuidanceScreen() {
       read={read}
       empty={{ icon: 'comments', title: t('guidance.empty'), hint: t('guidance.emptyHint') }}
       top={isWaiting && <Banner tone="info" message={t('guidance.waiting')} />}
-      footer={
-        !isWaiting && (
-          <Button
-            icon="calendar-plus"
-            label={t('guidance.request')}
-            onPress={() => navigation.navigate('AppointmentRequest')}
-          />
-        )
+      mainAction={
+        isWaiting === false && {
+          icon: 'calendar-plus',
+          label: t('guidance.request'),
+          onPress: () => navigation.navigate('AppointmentRequest'),
+        }
       }
     >
       {(sessions) => (

@@ -23,12 +23,12 @@ export function BmiCard({ bmi: { value, category, forAge, isAdult }, date }: { b
         </View>
         <View style={styles.categories}>
           {forAge && (
-            <Row accessible>
+            <Row accessible align="end">
               <Text variant="strong">{t('health.forAge')}</Text>
               <Chip {...categoryChip(forAge)} />
             </Row>
           )}
-          <Row accessible>
+          <Row accessible align="end">
             {!isAdult && <Text variant="caption">{t('health.adultScale')}</Text>}
             <Chip {...categoryChip(category)} {...(!isAdult && { tone: 'neutral' })} />
           </Row>
@@ -39,4 +39,4 @@ export function BmiCard({ bmi: { value, category, forAge, isAdult }, date }: { b
   );
 }
 
-const styles = StyleSheet.create({ categories: { flexShrink: 1, alignItems: 'flex-end', gap: spacing.sm } });
+const styles = StyleSheet.create({ categories: { flexGrow: 1, flexShrink: 1, gap: spacing.sm } });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { FindStudentScreen } from '../../components/editor/FindStudentScreen';
 
 export function ClinicScreen() {
@@ -12,13 +11,11 @@ export function ClinicScreen() {
       title={t('health.title')}
       subtitle={t('health.caption')}
       onOpen={(studentId) => navigation.navigate('StudentHealth', { studentId })}
-      actions={
-        <Button
-          icon="users"
-          label={t('health.bySection')}
-          onPress={() => navigation.navigate('ClinicSections')}
-        />
-      }
+      mainAction={{
+        icon: 'users',
+        label: t('health.bySection'),
+        onPress: () => navigation.navigate('ClinicSections'),
+      }}
     />
   );
 }

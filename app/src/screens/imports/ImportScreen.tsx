@@ -33,12 +33,7 @@ function Start({ kind, state }: { kind: ImportKind; state: Import }) {
       {!!state.refusal && <Banner tone="danger" message={state.refusal} />}
       <EmptyState icon="file-import" title={t(`imports.${kind}Start`)} hint={t('imports.startHint')}>
         <Button icon="folder-open" label={t('imports.choose')} onPress={state.choose} />
-        <DownloadButton
-          kind="plain"
-          label={t('imports.template')}
-          endpoint={importsApi[kind].template}
-          sent={{}}
-        />
+        <DownloadButton label={t('imports.template')} endpoint={importsApi[kind].template} sent={{}} />
       </EmptyState>
       <ListCard>
         <ListRow

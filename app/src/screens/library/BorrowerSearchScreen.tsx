@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { FindStudentScreen } from '../../components/editor/FindStudentScreen';
 
 export function BorrowerSearchScreen() {
@@ -12,13 +11,11 @@ export function BorrowerSearchScreen() {
       title={t('library.title')}
       subtitle={t('library.caption')}
       onOpen={(studentId) => navigation.navigate('StudentLoans', { studentId })}
-      actions={
-        <Button
-          icon="clock"
-          label={t('library.overdueBooks')}
-          onPress={() => navigation.navigate('OverdueBooks')}
-        />
-      }
+      mainAction={{
+        icon: 'clock',
+        label: t('library.overdueBooks'),
+        onPress: () => navigation.navigate('OverdueBooks'),
+      }}
     />
   );
 }

@@ -56,7 +56,7 @@ export function ConfirmStep({ rollover: { plan, nextYear, finished } }: { rollov
 }
 
 /** Once there is nothing left to confirm, it offers to start the new year. */
-export function ConfirmButton({ rollover, grow }: { rollover: Rollover; grow: boolean }) {
+export function ConfirmButton({ rollover }: { rollover: Rollover }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { year } = useYear();
@@ -77,11 +77,11 @@ export function ConfirmButton({ rollover, grow }: { rollover: Rollover; grow: bo
     showToast(t('common.saved'));
   }
 
-  if (!finished) return <Button label={label} grow={grow} onPress={confirm} />;
+  if (!finished) return <Button label={label} onPress={confirm} />;
   return (
     <>
       {year?.active && <SetActiveButton year={nextYear} onDone={navigation.goBack} />}
-      <Button label={t('common.done')} grow={grow} onPress={navigation.goBack} />
+      <Button label={t('common.done')} onPress={navigation.goBack} />
     </>
   );
 }

@@ -8,7 +8,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/frame/Screen';
 import { Row } from '../../components/Row';
 import { useYear } from '../../hooks/useYear';
-import { useIsWide } from '../../theme/useTheme';
 import { ConfirmButton, ConfirmStep } from './ConfirmStep';
 import { SectionsStep } from './SectionsStep';
 import { StudentsStep } from './StudentsStep';
@@ -19,7 +18,6 @@ const steps = ['sections', 'students', 'confirm'] as const;
 export function NextYearScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isWide = useIsWide();
   const { year } = useYear();
   const { read, rollover } = useRollover(year);
   const [step, setStep] = useState<(typeof steps)[number]>('sections');
@@ -28,9 +26,9 @@ export function NextYearScreen() {
   const footer = rollover && (
     <Row align="end">
       {nextStep ? (
-        <Button label={t('common.next')} grow={!isWide} onPress={() => setStep(nextStep)} />
+        <Button label={t('common.next')} onPress={() => setStep(nextStep)} />
       ) : (
-        <ConfirmButton rollover={rollover} grow={!isWide} />
+        <ConfirmButton rollover={rollover} />
       )}
     </Row>
   );

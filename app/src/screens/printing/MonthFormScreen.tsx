@@ -58,7 +58,6 @@ export function MonthFormScreen() {
               detail={adviserName ?? t('school.noAdviser')}
               trailing={
                 <DownloadButton
-                  kind="plain"
                   label={t('printing.saveSheet')}
                   spokenLabel={dotted(t('printing.saveSheet'), format.placement(section))}
                   endpoint={printingApi.monthForm}

@@ -46,7 +46,6 @@ export function SectionCardsButton({ placement }: { placement: Placement }) {
   if (!sectionId) return null;
   return (
     <DownloadButton
-      kind="plain"
       label={t('printing.cards')}
       spokenLabel={dotted(t('printing.cards'), format.placement(placement))}
       endpoint={printingApi.reportCards}

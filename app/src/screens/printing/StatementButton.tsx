@@ -2,6 +2,7 @@ import { printingApi } from '@talaan/core/printing/api';
 import { useTranslation } from 'react-i18next';
 
 import { DownloadButton } from '../../components/DownloadButton';
+import { Row } from '../../components/Row';
 import { useYear } from '../../hooks/useYear';
 
 /** Without a student, it is the signed-in student's own. */
@@ -10,10 +11,12 @@ export function StatementButton({ studentId }: { studentId?: string }) {
   const { yearId } = useYear();
   if (!yearId) return null;
   return (
-    <DownloadButton
-      label={t('printing.statement')}
-      endpoint={printingApi.statement}
-      sent={{ studentId, yearId }}
-    />
+    <Row align="end">
+      <DownloadButton
+        label={t('printing.statement')}
+        endpoint={printingApi.statement}
+        sent={{ studentId, yearId }}
+      />
+    </Row>
   );
 }

@@ -1,33 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { FindStudentScreen } from '../../components/editor/FindStudentScreen';
-import { Row } from '../../components/Row';
 import { useMay } from '../../hooks/useSession';
-import { ImportButtons } from '../imports/ImportButtons';
-import { RosterButton } from '../printing/RosterButton';
+import { useImportActions } from '../imports/useImportActions';
+import { useRosterActions } from '../printing/useRosterActions';
 
 export function StudentListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const mayWrite = useMay('students.write');
+  const importActions = useImportActions('students');
+  const rosterActions = useRosterActions();
   return (
     <FindStudentScreen
       title={t('students.title')}
       onOpen={(studentId) => navigation.navigate('StudentProfile', { studentId })}
-      SectionAction={RosterButton}
-      actions={
-        useMay('students.write') && (
-          <Row>
-            <ImportButtons group="students" />
-            <Button
-              icon="plus"
-              label={t('students.add')}
-              onPress={() => navigation.navigate('StudentEditor', {})}
-            />
-          </Row>
-        )
+      mainAction={
+        mayWrite && {
+          icon: 'plus',
+          label: t('students.add'),
+          onPress: () => navigation.navigate('StudentEditor', {}),
+        }
       }
+      actions={(sectionId) => [...(mayWrite ? importActions : []), ...rosterActions(sectionId)]}
     />
   );
 }

@@ -4,7 +4,7 @@ import { formatRate, noClassReasonOn, summaryOf, unpack } from '@talaan/core/att
 import { formatDecimal } from '@talaan/core/common/numbers';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
@@ -41,6 +41,7 @@ export function AttendanceYear({ packed, onEdit }: Props) {
   const { t } = useTranslation();
   const { year } = useYear();
   const today = useFormat().today();
+  const isCramped = useWindowDimensions().width < 352;
   const attendance = useMemo(() => unpack(packed), [packed]);
   /** A month or a date. */
   const [picked, pick] = useState('');
@@ -63,7 +64,7 @@ export function AttendanceYear({ packed, onEdit }: Props) {
           testID="late-hours"
         />
       </TileGrid>
-      <Card style={styles.calendar}>
+      <Card style={[styles.calendar, isCramped && styles.edgeToEdge]}>
         <MonthCalendar
           months={months}
           month={month}
@@ -97,6 +98,8 @@ export function AttendanceYear({ packed, onEdit }: Props) {
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, justifyContent: 'space-between', gap: 2 },
   calendar: { paddingTop: spacing.sm },
+  // Seven thumb-sized days need the whole width of the smallest phones.
+  edgeToEdge: { marginHorizontal: -spacing.lg, borderRadius: 0 },
   counts: { justifyContent: 'space-around' },
   count: { alignItems: 'center', gap: 2 },
 });

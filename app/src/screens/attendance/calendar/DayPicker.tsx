@@ -45,6 +45,7 @@ export function DayPicker({ date, onChange }: { date: string; onChange: (date: s
       </Touchable>
       {openMonth && (
         <Dialog
+          sheet
           title={t('attendance.date')}
           onClose={close}
           actions={

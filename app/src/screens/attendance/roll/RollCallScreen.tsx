@@ -12,7 +12,6 @@ import { Text } from '../../../components/Text';
 import { dotted, useFormat } from '../../../hooks/useFormat';
 import { useRead } from '../../../hooks/useRead';
 import { replaceWith } from '../../../navigation/routes';
-import { useIsWide } from '../../../theme/useTheme';
 import type { AttendanceRoutes } from '../area';
 import { DayPicker } from '../calendar/DayPicker';
 import { dateInAddress } from '../dateInAddress';
@@ -21,7 +20,6 @@ import { useRollDraft, type RollDraft } from './useRollDraft';
 
 function RollActions({ roll, draft }: { roll: RollCall; draft: RollDraft }) {
   const { t } = useTranslation();
-  const grow = !useIsWide();
   const hasRest = !roll.ahead && draft.lines.some(({ mark }) => !mark.status);
   const disputed = draft.lines.filter((line) => line.disputed).map(({ row }) => listName(row));
   const count = draft.unsavedCount;
@@ -38,7 +36,7 @@ function RollActions({ roll, draft }: { roll: RollCall; draft: RollDraft }) {
         {hasRest && (
           <Button
             label={t('attendance.restPresent')}
-            grow={grow}
+
             disabled={draft.saving}
             onPress={draft.markRestPresent}
           />
@@ -46,7 +44,7 @@ function RollActions({ roll, draft }: { roll: RollCall; draft: RollDraft }) {
         <Button
           kind={hasRest ? 'soft' : 'main'}
           label={count && !hasRest ? t('attendance.saveStudents', { count }) : t('common.save')}
-          grow={grow && !hasRest}
+
           disabled={count === 0}
           onPress={() => draft.save(roll)}
         />

@@ -10,6 +10,7 @@ import { Input } from '../../../components/Input';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { Words } from '../../../components/Words';
 import { radius, spacing, TOUCH_TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { letterOf, markChip, statusLooks } from '../looks';
@@ -50,7 +51,7 @@ export const RollLine = memo(function RollLine(props: Props) {
   return (
     <View style={styles.line}>
       <Row align="end">
-        <View style={styles.name}>
+        <Words room={110}>
           <Text variant="strong">{name}</Text>
           {time && (
             <Text variant="caption">
@@ -62,7 +63,7 @@ export const RollLine = memo(function RollLine(props: Props) {
               {t('common.theirValue', { value: markChip(row).label })}
             </Text>
           )}
-        </View>
+        </Words>
         <View role="radiogroup" aria-label={name} style={styles.choices}>
           {choices.map((choice) => {
             const { tone } = statusLooks[choice];
@@ -115,7 +116,6 @@ export const RollLine = memo(function RollLine(props: Props) {
 
 const styles = StyleSheet.create({
   line: { gap: spacing.xs, paddingVertical: 10 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   choices: { flexDirection: 'row', gap: 2 },
   choice: {
     alignItems: 'center',

@@ -67,7 +67,6 @@ export function CollectionsScreen() {
             title={t('fees.receipts')}
             action={
               <DownloadButton
-                kind="plain"
                 label={t('printing.saveSheet')}
                 endpoint={printingApi.collections}
                 sent={{ date }}

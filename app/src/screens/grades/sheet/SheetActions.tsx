@@ -60,7 +60,7 @@ export function SheetActions({
                 saveFirst={save}
               />
             )}
-            <Button label={t('common.save')} grow={!isWide} disabled={unsaved === 0} onPress={save} />
+            <Button label={t('common.save')} disabled={unsaved === 0} onPress={save} />
           </>
         )}
       </Row>

@@ -24,7 +24,13 @@ export function CategoryTable({ students }: { students: SectionMember[] }) {
             {t('health.bmiForAge')}
           </Text>
           {columns.map((column) => (
-            <Text key={column} role="columnheader" variant="label" style={styles.count}>
+            <Text
+              key={column}
+              role="columnheader"
+              variant="label"
+              maxFontSizeMultiplier={1}
+              style={styles.count}
+            >
               {t(`health.${column}`)}
             </Text>
           ))}

@@ -10,6 +10,7 @@ import { useNumberField } from '../../../components/form/useNumberField';
 import { Row } from '../../../components/Row';
 import { useTableStyles } from '../../../components/tableStyles';
 import { Text } from '../../../components/Text';
+import { Words } from '../../../components/Words';
 import { dotted, useFormat } from '../../../hooks/useFormat';
 import { CellInput } from '../../../platform/CellInput';
 import { categoryChip, formatBmi } from '../words';
@@ -46,7 +47,7 @@ export function MeasureRow({ student, date, inputs, onPaste, onMove }: Props) {
 
   return (
     <View role="row" style={[styles.row, narrow.row]}>
-      <View role="rowheader" style={[styles.name, narrow.name]}>
+      <Words role="rowheader" room={110}>
         <Text variant="strong">{listName(student)}</Text>
         {bmi && (
           <Text variant="caption">
@@ -70,7 +71,7 @@ export function MeasureRow({ student, date, inputs, onPaste, onMove }: Props) {
             )
           );
         })}
-      </View>
+      </Words>
       <Row>
         {measureNames.map((name, column) => (
           <View key={name} role="cell" style={styles.cell}>
@@ -99,5 +100,4 @@ export function MeasureRow({ student, date, inputs, onPaste, onMove }: Props) {
 // On a small phone the cells go under the name, which would otherwise break mid-word.
 const narrow = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 2, paddingVertical: 6 },
-  name: { minWidth: 110 },
 });
