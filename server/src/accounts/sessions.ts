@@ -57,7 +57,9 @@ const findCaller = prepared<{ tokenHash: string; now: string; attended: boolean 
         .where(arg('attended'))
         .where('tokenHash', '=', arg('tokenHash'))
         .where(sessionEnd, '>', arg('now'))
-        .where(sql<string>`last_seen_at + interval '1 minute'`, '<', arg('now')),
+        .where(sql<string>`last_seen_at + interval '1 minute'`, '<', arg('now'))
+        // The read needn't wait for this note to reach the disk.
+        .returning(sql`set_config('synchronous_commit', 'off', true)`.as('unhurried')),
     )
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')

@@ -2,6 +2,7 @@ import pg from 'pg';
 
 import { Refusal } from '../http/refusal';
 import { causeOf, SetupError } from '../settings';
+import { BatchingSocket } from './batchingSocket';
 import { lend } from './lend';
 import { PLAIN_ROLE, prepareDatabase } from './migrate';
 import type { Db } from './tables';
@@ -91,6 +92,7 @@ export async function openDatabase(connectionString: string): Promise<Database> 
     connectionString,
     types,
     pipeline: true,
+    stream: () => new BatchingSocket(),
     idleTimeoutMillis: 300_000,
     query_timeout: SILENCE_TIMEOUT,
     onConnect: (client) =>
