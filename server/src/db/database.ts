@@ -10,7 +10,7 @@ import type { Db } from './tables';
 type Work<Result> = (db: Db) => Promise<Result>;
 
 export interface Database {
-  /** Runs outside a transaction, seeing one school's rows, or none with null. Queries sent together share a round trip. */
+  /** Runs outside a transaction, seeing one school's rows, or none with null. Queries sent together run in order, in one round trip. */
   read<Result>(schoolId: string | null, work: Work<Result>): Promise<Result>;
   /**
    * The same in a transaction. The audit log names the actor; null is the operator.

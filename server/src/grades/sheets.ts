@@ -81,21 +81,22 @@ export async function readStudentScores(call: Call, studentId: string) {
 
 export async function readProgress(call: Call): Promise<ClassProgress[]> {
   const { db, caller, reach, yearId } = call;
+  const hasLeft = sql`enrollment_id in (select id from enrollments where left_on is not null)`;
   const classes = await classHeadings(db)
-    .select([
-      // A student who has left is waited for only where they have a score.
+    // A student who has left is waited for only where they have a score.
+    .select(
       sql<ClassProgress['progress']>`(
-        select coalesce(json_agg(counts order by quarter), '[]') from (
-          select run.quarter, count(score) as entered, count(*) filter (where locked) as locked,
-            count(*) filter (where left_on is null or score is not null) as expected
-          from enrollment_classes taken
-          join enrollments on enrollments.id = taken.enrollment_id
-          cross join unnest(classes.quarters) as run (quarter)
-          left join grades on (grades.enrollment_id, grades.subject_id, grades.quarter)
-            = (taken.enrollment_id, taken.subject_id, run.quarter)
-          where class_id = classes.id
-          group by run.quarter) as counts)`.as('progress'),
-    ])
+        select coalesce(json_agg(json_build_object('quarter', quarter, 'entered', coalesce(entered, 0),
+          'locked', coalesce(locked, 0), 'expected', staying + coalesce(of_leavers, 0)) order by quarter), '[]')
+        from (select count(*) filter (where not ${hasLeft}) as staying
+          from enrollment_classes where class_id = classes.id having count(*) > 0) as members
+        cross join unnest(classes.quarters) as run (quarter)
+        left join (
+          select quarter, count(*) as entered, count(*) filter (where locked) as locked,
+            count(*) filter (where ${hasLeft}) as of_leavers
+          from enrollment_classes join grades using (enrollment_id, subject_id)
+          where class_id = classes.id group by quarter) as scored using (quarter))`.as('progress'),
+    )
     .where('sections.yearId', '=', yearId)
     .$if(reach !== 'school', (query) => query.where(sql<boolean>`${caller.id} in (teacher_id, adviser_id)`))
     .orderBy('gradeLevel')

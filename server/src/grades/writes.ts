@@ -23,8 +23,7 @@ const holdClass = prepared<{ classId: string }>()((db, arg) =>
 
 /** Writers of one class take turns, and its year's settings can't change under them. */
 async function holdSheet(call: Call, classId: string) {
-  const [held] = await holdClass(call.db, { classId });
-  const sheet = await readSheet(call, classId);
+  const [[held], sheet] = await Promise.all([holdClass(call.db, { classId }), readSheet(call, classId)]);
   if (call.reach !== 'school' && !sheet.mayWrite) throw new Refusal(403, 'forbidden');
   return { ...sheet, ...held };
 }
@@ -63,8 +62,11 @@ export async function saveScores(call: Call, classId: string, changes: ScoreChan
   const [problem] = Object.values(fields);
   if (problem) throw new Refusal(409, problem, { fields, current: sheet });
 
-  await writeScores(call.db, { subjectId: sheet.subjectId, changes: JSON.stringify(accepted) });
-  return readSheet(call, classId);
+  const [, saved] = await Promise.all([
+    writeScores(call.db, { subjectId: sheet.subjectId, changes: JSON.stringify(accepted) }),
+    readSheet(call, classId),
+  ]);
+  return saved;
 }
 
 export async function setLocked(
