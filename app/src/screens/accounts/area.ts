@@ -1,7 +1,7 @@
 import type { AppArea } from '../../navigation/area';
 import { AccountFormScreen } from './AccountFormScreen';
 import { AccountListScreen } from './AccountListScreen';
-import { AuditLogScreen } from './AuditLogScreen';
+import { AuditLogScreen } from '../audit/AuditLogScreen';
 
 export type AccountRoutes = {
   AccountList: undefined;

@@ -1,4 +1,4 @@
-import type { AuditFields } from '../accounts/auditFields';
+import type { AuditFields } from '../audit/auditFields';
 
 export const announcementAuditFields: AuditFields = {
   announcements: {

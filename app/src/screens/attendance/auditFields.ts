@@ -2,7 +2,7 @@ import type { Status } from '@talaan/core/attendance/api';
 import { formatTime } from '@talaan/core/common/formats';
 import { t } from 'i18next';
 
-import type { AuditFields } from '../accounts/auditFields';
+import type { AuditFields } from '../audit/auditFields';
 
 export const attendanceAuditFields: AuditFields = {
   attendance_days: {

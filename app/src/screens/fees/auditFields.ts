@@ -4,7 +4,7 @@ import { formatPesos } from '@talaan/core/fees/words';
 import { t } from 'i18next';
 
 import { useSettings } from '../../stores/settings';
-import type { AuditFields } from '../accounts/auditFields';
+import type { AuditFields } from '../audit/auditFields';
 
 const amount: AuditFields[string][string] = ['fees.amount', formatPesos];
 const yearId = 'common.schoolYear';

@@ -1,7 +1,7 @@
 import { formatTime } from '@talaan/core/common/formats';
 
-import type { AuditFields } from '../accounts/auditFields';
-import { listedStudents } from '../accounts/listedStudents';
+import type { AuditFields } from '../audit/auditFields';
+import { listedStudents } from '../audit/listedStudents';
 import { sessionStatusName } from './sessionRow';
 
 export const guidanceAuditFields: AuditFields = {

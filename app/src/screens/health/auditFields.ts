@@ -1,7 +1,7 @@
 import { formatShort } from '@talaan/core/common/numbers';
 
-import type { AuditFields } from '../accounts/auditFields';
-import { listedStudents } from '../accounts/listedStudents';
+import type { AuditFields } from '../audit/auditFields';
+import { listedStudents } from '../audit/listedStudents';
 import { bloodTypeName, doseStatusName } from './words';
 
 export const healthAuditFields: AuditFields = {
