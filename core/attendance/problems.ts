@@ -21,5 +21,4 @@ export const attendanceProblems = {
     'Wala sa seksyon ang mag-aaral na ito sa araw na iyon',
   ],
   breakTooLong: ['A break is at most 100 days long', 'Hanggang 100 araw lang ang isang bakasyon'],
-  unknownScan: ['No student has this ID or LRN', 'Walang mag-aaral na may ganitong ID o LRN'],
 } satisfies Phrases;

@@ -19,10 +19,6 @@ export const feeProblems = {
     'Choose one of this student’s invoices for the year',
     'Pumili ng singil ng mag-aaral na ito sa taong iyon',
   ],
-  paidInFuture: [
-    'A payment can’t be dated in the future',
-    'Hindi puwedeng nasa hinaharap ang petsa ng bayad',
-  ],
   paymentVoided: [
     'This payment was voided, so it can’t be changed',
     'Pinawalang-bisa na ang bayad na ito, kaya hindi na mababago',

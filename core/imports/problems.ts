@@ -104,7 +104,6 @@ export const importProblems = {
     'This may be {{id}}, the ID of {{name}}, without its zeros. Format the column as Text, and type it again.',
     'Baka ito ang {{id}}, ang ID ni {{name}}, na nawalan ng mga zero. Gawing Text ang format ng column, saka i-type muli.',
   ],
-  noSuchStudent: ['No student has this ID or LRN', 'Walang mag-aaral na may ganitong ID o LRN'],
   otherName: [
     'This belongs to {{name}}, who is not the one named in this row',
     'Kay {{name}} ito, pero iba ang pangalan sa row na ito',

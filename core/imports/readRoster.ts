@@ -136,7 +136,7 @@ export function readRoster(sheets: Sheet[], options: ReadOptions): Reading<Learn
 
     const sex = row.text('sex');
     const birthDate = readBirthDate(row);
-    if (birthDate && birthDate > options.today) row.reject(['birthDate'], 'bornInFuture');
+    if (birthDate && birthDate > options.today) row.reject(['birthDate'], 'notYetHappened');
     const { guardians, unownedPhone } = readGuardians(row);
     const typed = {
       ...readName(row),

@@ -3,7 +3,7 @@ import type { Phrases } from '../common/phrases';
 export const studentProblems = {
   badLrn: ['The LRN must be 12 digits', 'Dapat 12 digit ang LRN'],
   lrnTaken: ['Another student has this LRN', 'May ibang mag-aaral na may ganitong LRN'],
-  bornInFuture: ['A birth date can’t be in the future', 'Hindi puwedeng nasa hinaharap ang kapanganakan'],
+  noSuchStudent: ['No student has this ID or LRN', 'Walang mag-aaral na may ganitong ID o LRN'],
   alreadyEnrolled: [
     'The student already has an enrollment in this school year',
     'May enrollment na ang mag-aaral sa taong panuruang ito',

@@ -211,7 +211,7 @@ describe('the gate', () => {
     expect(attendance.days).toMatchObject([{ date: '2026-11-27', status: null }]);
     expect(timesOf(attendance.days[0])).toEqual({ timeIn: '07:30', timeOut: '10:00' });
     expect(summaryOf(attendance).rate).toBeNull();
-    expect((await scan('teacher')).body.code).toBe('unknownScan');
+    expect((await scan('teacher')).body.code).toBe('noSuchStudent');
   });
 
   test('a late mark with no minutes takes those of the scan that the teacher saw', async () => {

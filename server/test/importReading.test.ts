@@ -156,7 +156,7 @@ test('every bad cell is named by row and column', async () => {
       /^D5 .*required/,
       /^E4 .*M or F/,
       /^F3 .*real date/,
-      /^F4 .*future/,
+      /^F4 .*hasn’t come yet/,
       /^G4 .*grade level/,
     ].map((pattern) => expect.stringMatching(pattern)),
   );

@@ -22,7 +22,7 @@ export async function recordScan(
         (select id from students where lrn = ${code}), (select student_id from users where login_key = ${loginKeyOf(code)}))`,
     )
     .executeTakeFirst();
-  if (!student) throw Refusal.at('code', 'unknownScan');
+  if (!student) throw Refusal.at('code', 'noSuchStudent');
 
   // The gate's own clock may be wrong, so it says only how long ago the scan was.
   const { date, time: withSeconds } = wallClock(new Date(now.getTime() - 1000 * secondsAgo), caller.timeZone);

@@ -6,6 +6,7 @@ import { auditAs } from '../audit/log';
 import { insertMany } from '../db/bulk';
 import { findRepeat, insertRecord, lockRecord, updateRecord } from '../db/records';
 import type { Db, Row } from '../db/tables';
+import { refuseFuture } from '../http/days';
 import { Refusal } from '../http/refusal';
 import { route, type Call } from '../http/route';
 import { notify } from '../notifications/news';
@@ -51,9 +52,10 @@ function showingReceipt(db: Db) {
 }
 
 /** Holds the books, checks a save, and fills in what was left empty. */
-async function prepare({ db, today }: Call, fields: PaymentFields, current?: Payment) {
+async function prepare(call: Call, fields: PaymentFields, current?: Payment) {
+  const { db, today } = call;
   const paidOn = fields.paidOn ?? current?.paidOn ?? today;
-  if (paidOn > today) throw Refusal.at('paidOn', 'paidInFuture');
+  refuseFuture(call, { paidOn }, 'paidOn');
   await holdBooks(db);
   const receiptNo = fields.receiptNo ?? current?.receiptNo ?? (await issueNumber(db, 'payments'));
   return { ...fields, paidOn, receiptNo };

@@ -7,6 +7,7 @@ import { findAccount } from '../accounts/queries';
 import { deleteRecord, findRepeat, lockRecord } from '../db/records';
 import type { Db } from '../db/tables';
 import { studentInReach } from '../http/reach';
+import { refuseFuture } from '../http/days';
 import { recordRoutes } from '../http/recordRoutes';
 import { Refusal } from '../http/refusal';
 import { route, type Area, type Call } from '../http/route';
@@ -15,9 +16,9 @@ import { findProfile, readIdentity, searchStudents } from './queries';
 import { saveStudents } from './saveStudents';
 import { studentClassRoutes } from './studentClasses';
 
-async function saveStudent({ db, caller, today }: Call, id: string, fields: StudentFields) {
-  if (fields.birthDate && fields.birthDate > today) throw Refusal.at('birthDate', 'bornInFuture');
-  const [student] = await saveStudents(db, [{ ...fields, id }], caller);
+async function saveStudent(call: Call, id: string, fields: StudentFields) {
+  refuseFuture(call, fields, 'birthDate');
+  const [student] = await saveStudents(call.db, [{ ...fields, id }], call.caller);
   return student!;
 }
 
