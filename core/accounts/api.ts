@@ -101,7 +101,6 @@ export const staffFields = z.object({
 export type StaffFields = z.infer<typeof staffFields>;
 
 const staffAccount = saved(staffFields).extend({ roles: z.array(z.enum(roles)), active: z.boolean() });
-export type StaffAccount = z.infer<typeof staffAccount>;
 
 /** Shown once: the server keeps only the password's hash. */
 export const issuedLogin = z.object({ name: z.string(), login: z.string(), password: z.string() });

@@ -9,7 +9,7 @@ export const mediaTypes = {
 
 /** What a client makes of the reply's body and its Content-Disposition. */
 const namedFile = z.object({ name: z.string(), content: z.instanceof(ArrayBuffer) });
-export type NamedFile = z.infer<typeof namedFile>;
+type NamedFile = z.infer<typeof namedFile>;
 
 export interface FileEndpoint<
   Path extends string = string,

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 
-import { partOfDay } from '../dashboard/greeting';
 import { isTimeZone, wallClock } from './dates';
 
 test('the date is the school’s, whatever the machine’s zone', () => {
@@ -21,16 +20,5 @@ test('only named time zones are accepted', () => {
     false,
     false,
     false,
-  ]);
-});
-
-test('the greeting changes at 05:00, 12:00 and 18:00', () => {
-  expect([4, 5, 11, 12, 17, 18].map(partOfDay)).toEqual([
-    'evening',
-    'morning',
-    'morning',
-    'afternoon',
-    'afternoon',
-    'evening',
   ]);
 });

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { endpoint, noInput } from '../api/endpoint';
 import { recordEndpoints, saved } from '../api/records';
 import { date, failsWith, id, instant, optional, reason, text, version, wholeNumber } from '../common/fields';
+import { sumOf } from '../common/numbers';
 
 export const MOST_CENTAVOS = 1_000_000_000;
 export const MOST_INSTALLMENTS = 36;
@@ -26,7 +27,7 @@ export const charge = z
     installments: z.array(installment).min(1).max(MOST_INSTALLMENTS),
   })
   .refine(
-    (sent) => sent.installments.reduce((rest, one) => rest - one.amount, sent.amount) === 0,
+    (sent) => sumOf(sent.installments, (one) => one.amount) === sent.amount,
     failsWith('installmentsDiffer', 'amount'),
   )
   .superRefine(({ installments }, context) => {

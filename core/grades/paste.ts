@@ -7,7 +7,7 @@ interface Pupil extends PersonName {
 }
 
 /** `column` counts from the chosen cell. */
-export interface PastedCell {
+interface PastedCell {
   studentId: string;
   column: number;
   text: string;

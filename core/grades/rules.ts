@@ -5,12 +5,12 @@ import type { GradeCell, GradeReport, SubjectResult } from './api';
 export const PASSING = 7500;
 const PERFECT = 10_000;
 
-export interface LockedScores {
+interface LockedScores {
   quarters: number[];
   locked: { quarter: number; score: number }[];
 }
 
-export interface SubjectScores extends LockedScores {
+interface SubjectScores extends LockedScores {
   subjectName: string;
   units: number;
 }

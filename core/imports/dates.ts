@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { monthName } from '../common/formats';
 import { languages } from '../common/phrases';
 import type { DateOrder } from './api';
@@ -5,7 +7,6 @@ import type { DateOrder } from './api';
 /** Ends the text of a cell that the spreadsheet itself holds as a date. */
 export const DATE_CELL_MARK = 'T00:00';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const pad = (number: number) => String(number).padStart(2, '0');
 const monthNames = Array.from({ length: 12 }, (_, index) =>
   languages.map((language) => monthName(`2000-${pad(index + 1)}`, language).toLowerCase()),
@@ -50,7 +51,7 @@ export function readingsOf(typed: string, today: string): Record<DateOrder, stri
   if (yearFirst) date = realDate(Number(yearFirst[1]), Number(yearFirst[2]), Number(yearFirst[3]));
   // A date that lost its format shows as the spreadsheet's count of days.
   if (/^[1-5]\d{4}(\.0+)?$/.test(text))
-    date = new Date(Date.UTC(1899, 11, 30) + Number(text) * DAY_MS).toISOString().slice(0, 10);
+    date = new Date(Date.UTC(1899, 11, 30) + Number(text) * millisecondsInDay).toISOString().slice(0, 10);
   return { monthFirst: date, dayFirst: date };
 }
 

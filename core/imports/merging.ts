@@ -5,7 +5,7 @@ import type { GuardianEntry, Learner } from './readRoster';
 import { isSameId } from './studentIds';
 
 /** An empty cell erases nothing. */
-export function overlay<Fields extends object>(
+function overlay<Fields extends object>(
   stored: Fields,
   typed: { [Key in keyof Fields]?: Fields[Key] | null },
 ): Fields {

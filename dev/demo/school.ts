@@ -14,7 +14,7 @@ import { seedStructure, SUBJECT_COUNT } from './structure';
 
 export const DEMO_PASSWORD = logins[0]!.password;
 
-export interface SchoolPlan {
+interface SchoolPlan {
   code: string;
   name: string;
   partner: boolean;

@@ -9,7 +9,7 @@ import type { Call } from '../http/route';
 import { issueInvoices } from './invoices';
 import { holdBooks, keepMovesFunded } from './ledgers';
 
-export interface OpeningBalance {
+interface OpeningBalance {
   studentId: string;
   /** In centavos: above zero if owed, below zero for a credit. */
   amount: number;

@@ -11,7 +11,7 @@ import { readNews, type Cursor } from './news';
 
 const SPREAD_MS_PER_DEVICE = 10;
 
-export interface Subscriber extends Cursor {
+interface Subscriber extends Cursor {
   schoolId: string;
   studentId: string;
 }
