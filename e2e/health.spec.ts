@@ -2,6 +2,7 @@ import { visitsApi } from '@talaan/core/health/api';
 
 import {
   button,
+  confirm,
   field,
   fill,
   openModule,
@@ -77,4 +78,13 @@ test('the nurse measures a section from the keyboard, and sees who is still due 
   await press(page, 'Tick all');
   await press(page, 'Save');
   await expect(shown(page, 'Nobody in this section is listed as due')).toBeVisible();
+
+  await press(page, /^Td, dose 1 .* 2 students/);
+  await fill(page, { Vaccine: 'Measles-rubella' });
+  await press(page, 'Save');
+  await press(page, /^Measles-rubella, dose 1 .* 2 students/);
+  await press(page, 'Delete');
+  await confirm(page, 'Delete');
+  await expect(title(page)).toHaveText('Grade 10, Narra');
+  await expect(shown(page, 'Vaccines given')).toBeHidden();
 });

@@ -106,6 +106,12 @@ export const health = {
   tickAll: ['Tick all', 'Piliin lahat'],
   tickNone: ['Untick all', 'Alisin lahat'],
   alreadyGiven: ['Already have this dose', 'Nabigyan na ng dosis na ito'],
+  rounds: ['Vaccines given', 'Mga naibigay na bakuna'],
+  correctRound: ['Correct a vaccine', 'Itama ang bakuna'],
+  correctRoundHint: [
+    'Save and Delete apply to every student below, and to those listed as due because they missed it.',
+    'Para sa lahat ng mag-aaral sa ibaba ang pag-save at pagbura, pati sa mga nakalistang kailangan pa nito.',
+  ],
   restAreDue: ['List the others as still due', 'Ilista ang iba na kailangan pa nito'],
   restAreDueHint: [
     'Untick this if the vaccine is not for the whole section.',

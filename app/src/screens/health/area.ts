@@ -5,6 +5,7 @@ import { ImmunizationFormScreen } from './ImmunizationFormScreen';
 import { ClinicSectionScreen } from './sections/ClinicSectionScreen';
 import { ClinicSectionsScreen } from './sections/ClinicSectionsScreen';
 import { MeasureSheetScreen } from './sections/MeasureSheetScreen';
+import { RoundFormScreen } from './sections/RoundFormScreen';
 import { VaccineSheetScreen } from './sections/VaccineSheetScreen';
 import { StudentHealthScreen } from './StudentHealthScreen';
 import { useHealthTodos } from './useHealthTodos';
@@ -16,6 +17,7 @@ export type HealthRoutes = {
   ClinicSection: { sectionId: string };
   MeasureSheet: { sectionId: string };
   VaccineSheet: { sectionId: string; vaccine?: string; dose?: string };
+  RoundForm: { sectionId: string; round: string };
   StudentHealth: { studentId: string };
   VisitForm: { studentId: string; id?: string };
   BloodTypeForm: { studentId: string; id?: string };
@@ -31,6 +33,7 @@ export const healthArea: AppArea<HealthRoutes> = {
     ClinicSection: { component: ClinicSectionScreen, path: 'health/sections/:sectionId', needs },
     MeasureSheet: { component: MeasureSheetScreen, path: 'health/sections/:sectionId/measures', needs },
     VaccineSheet: { component: VaccineSheetScreen, path: 'health/sections/:sectionId/vaccine', needs },
+    RoundForm: { component: RoundFormScreen, path: 'health/sections/:sectionId/given', needs },
     StudentHealth: { component: StudentHealthScreen, path: 'students/:studentId/health', needs },
     VisitForm: { component: VisitFormScreen, path: 'students/:studentId/visit/:id?', needs },
     BloodTypeForm: { component: BloodTypeFormScreen, path: 'students/:studentId/blood-type/:id?', needs },

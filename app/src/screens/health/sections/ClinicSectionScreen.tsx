@@ -16,6 +16,7 @@ import { useRead } from '../../../hooks/useRead';
 import { categoryChip, formatBmi } from '../words';
 import { CategoryTable } from './CategoryTable';
 import { DueList } from './DueList';
+import { RoundList } from './RoundList';
 
 export function ClinicSectionScreen({ sectionId }: { sectionId: string }) {
   const { t } = useTranslation();
@@ -47,6 +48,7 @@ export function ClinicSectionScreen({ sectionId }: { sectionId: string }) {
           </Row>
           <CategoryTable students={students} />
           <DueList sectionId={sectionId} students={students} />
+          <RoundList sectionId={sectionId} students={students} />
           <Section title={t('students.title')}>
             <ListCard>
               {students.map((student) => (
