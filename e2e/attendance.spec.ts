@@ -1,9 +1,21 @@
+import { accountsApi } from '@talaan/core/accounts/api';
 import { attendanceApi } from '@talaan/core/attendance/api';
-import { datesOfMonth } from '@talaan/core/attendance/calendar';
+import { datesOfMonth, isWeekend } from '@talaan/core/attendance/calendar';
 import { formatTime } from '@talaan/core/common/formats';
 import { yearsApi } from '@talaan/core/school/api';
 
-import { button, field, fill, openModule, openTab, press, shown, swipeLeft, title } from './support/actions';
+import {
+  button,
+  field,
+  fill,
+  openModule,
+  openTab,
+  press,
+  shown,
+  signIn,
+  swipeLeft,
+  title,
+} from './support/actions';
 import { expect, phone, test } from './support/test';
 
 const choice = (page, name, status) =>
@@ -162,4 +174,20 @@ test('the gate keeps quick scans apart, says which failed, and sends those again
   const page = await open(student);
   await openTab(page, 'Attendance');
   await expect(page.getByTestId('attendance-day')).toContainText(`Roll not takenTime in${formatTime(time)}`);
+});
+
+test('on a weekend, roll call is offered to the adviser, and the office isn’t told that it is missing', async ({
+  school,
+  open,
+}) => {
+  const { adviser, admin, year } = school;
+  const weekend = datesOfMonth(year.startsOn.slice(0, 7)).find(isWeekend);
+  const json = await admin.call(attendanceApi.progress, { date: weekend });
+  const account = (await admin.call(accountsApi.list)).find(({ id }) => id === adviser.user.id);
+  await admin.call(accountsApi.update, { ...account, roles: ['teacher', 'registrar'] });
+
+  const page = await open(null);
+  await page.route(`**/api/v1${attendanceApi.progress.path}`, (route) => route.fulfill({ json }));
+  await signIn(page, adviser.credentials);
+  await expect(button(page, /^Roll call/)).toHaveText([/Grade 10, Narra.*If there is class/]);
 });
