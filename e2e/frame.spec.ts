@@ -111,3 +111,21 @@ test('the accent, theme and language outlast a reload', async ({ school, open })
   await expect(page.getByRole('banner')).toHaveCSS('background-color', 'rgb(29, 85, 207)');
   await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(19, 17, 24)');
 });
+
+test('a screen that throws says so, leaves the other tabs working, and recovers on Retry', async ({
+  school,
+  open,
+}) => {
+  const page = await open(school.student);
+  await page.route('**/api/v1/grades*', (route) => route.fulfill({ json: {} }));
+  await page.goto('/grades');
+  await expect(shown(page, 'This screen couldn’t be shown')).toBeVisible();
+  await openTab(page, 'Fees');
+  await expect(shown(page, 'No fees for this school year yet')).toBeVisible();
+
+  await page.unrouteAll();
+  await openTab(page, 'Grades');
+  await press(page, 'Retry');
+  await expect(title(page)).toHaveText('Grades');
+  await expect(shown(page, 'No grades for this school year yet')).toBeVisible();
+});

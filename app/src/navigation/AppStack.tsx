@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type PathConfigMap } from
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createElement, useMemo, type ComponentProps, type FunctionComponent } from 'react';
 
+import { withBoundary } from '../components/frame/ScreenBoundary';
 import { useTheme } from '../theme/useTheme';
 import type { ScreenEntry } from './area';
 
@@ -38,7 +39,7 @@ export function AppStack({ screens, layout }: Props) {
   return (
     // The title stays plain, so that no student's name is left in a shared browser's history.
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
-      <Stack.Navigator layout={layout} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator layout={layout} screenLayout={withBoundary} screenOptions={{ headerShown: false }}>
         {Object.entries(screens).map(([name, { component }]) => (
           <Stack.Screen key={name} name={name}>
             {({ route }) =>

@@ -1,10 +1,12 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { authApi, type Me } from '@talaan/core/accounts/api';
 import { useMemo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { readOptions } from '../api/queries';
 import { Button } from '../components/Button';
+import { Broken } from '../components/frame/ScreenBoundary';
 import { Unloaded } from '../components/frame/Unloaded';
 import { SignedInContext } from '../hooks/useSession';
 import { ChangePasswordScreen } from '../screens/accounts/ChangePasswordScreen';
@@ -60,7 +62,15 @@ export function Root() {
   if (!session) return <AppStack screens={signedOutScreens} />;
   return (
     <QueryClientProvider key={session.token} client={session.queryClient}>
-      <SignedIn session={session} />
+      <ErrorBoundary
+        fallback={
+          <WelcomeFrame>
+            <Broken />
+          </WelcomeFrame>
+        }
+      >
+        <SignedIn session={session} />
+      </ErrorBoundary>
     </QueryClientProvider>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { withBoundary } from '../components/frame/ScreenBoundary';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -80,6 +81,7 @@ export function StudentTabs() {
       backBehavior="fullHistory"
       initialLayout={{ width }}
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={withBoundary}
       screenOptions={{ lazy: true, lazyPreloadDistance: 1 }}
     >
       {tabs.map(({ name, component }) => (

@@ -10,6 +10,11 @@ export const home = {
   glance: ['At a glance', 'Sa isang tingin'],
   todo: ['To do today', 'Gagawin ngayon'],
   modules: ['Your modules', 'Mga module mo'],
+  broken: ['This screen couldn’t be shown', 'Hindi maipakita ang screen na ito'],
+  brokenHint: [
+    'Saved records are safe. If it keeps happening, tell your school.',
+    'Ligtas ang mga naka-save na rekord. Kung paulit-ulit ito, ipaalam sa paaralan.',
+  ],
   setUp: ['Set up your school', 'Ihanda ang paaralan'],
   stepsDone: ['{{done}} of {{total}} done', '{{done}} sa {{total}} ang tapos'],
   yearStep: ['Add a school year', 'Magdagdag ng taong panuruan'],
