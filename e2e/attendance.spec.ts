@@ -1,6 +1,6 @@
 import { accountsApi } from '@talaan/core/accounts/api';
 import { attendanceApi } from '@talaan/core/attendance/api';
-import { datesOfMonth, isWeekend } from '@talaan/core/attendance/calendar';
+import { datesOfMonth, isWeekend } from '@talaan/core/common/calendar';
 import { formatTime } from '@talaan/core/common/formats';
 import { yearsApi } from '@talaan/core/school/api';
 

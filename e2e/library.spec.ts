@@ -1,6 +1,6 @@
+import { shiftDate } from '@talaan/core/common/calendar';
 import { libraryApi } from '@talaan/core/library/api';
 
-import { shiftDate } from '../dev/demo/structure';
 import { button, field, fill, openModule, openStudent, press, shown } from './support/actions';
 import { expect, test } from './support/test';
 

@@ -1,9 +1,8 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 
 import { done, endpoint, noInput } from '../api/endpoint';
 import { recordEndpoints, saved } from '../api/records';
+import { daysBetween } from '../common/calendar';
 import {
   clockTime,
   date,
@@ -202,7 +201,7 @@ const noClassFields = z
   })
   .refine((day) => !day.lastDate || day.lastDate >= day.date, failsWith('endsBeforeStart', 'lastDate'))
   .refine(
-    (day) => !(differenceInCalendarDays(parseISO(day.lastDate ?? day.date), parseISO(day.date)) >= 100),
+    (day) => !(daysBetween(day.date, day.lastDate ?? day.date) >= 100),
     failsWith('breakTooLong', 'lastDate'),
   );
 const noClassDay = saved(noClassFields);

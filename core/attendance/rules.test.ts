@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { datesOfMonth, monthsSpanning } from '../common/calendar';
 import { statuses } from './api';
-import { datesOfMonth, formatWeekday, monthsSpanning, weekdayOf, weeksOfMonth } from './calendar';
 import { arrivalAt, markFor, noRecord, tappedMark, timesOf, untappedMark } from './marks';
 import { formatRate, summaryOf } from './rules';
 
@@ -126,13 +126,4 @@ test('neither a scan nor “Mark the rest present” changes a marked day', () =
       },
     ),
   );
-});
-
-test('a calendar has each day once, under its weekday', () => {
-  expect(formatWeekday('2026-11-20', 'en')).toBe('Friday, November 20');
-  expect(datesOfMonth('2028-02')).toHaveLength(29);
-  for (const month of monthsSpanning(['2028-12-31', '2026-01-31'])) {
-    const cells = weeksOfMonth(month).flat();
-    expect(cells.filter((date, cell) => date && weekdayOf(date) === cell % 7)).toEqual(datesOfMonth(month));
-  }
 });

@@ -1,6 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
-
+import { daysBetween } from '../common/calendar';
 import { sumOf } from '../common/numbers';
 import type { FeeAccount, FeesGlance, InstallmentStanding, Invoice, OpenNote } from './api';
 import type { Installment } from './records';
@@ -138,7 +136,7 @@ export function shareOldestFirst(amount: number, years: FeesGlance['otherYears']
 const SOON_DAYS = 7;
 
 export function timingOf(promisedDate: string, today: string): OpenNote['timing'] {
-  const days = differenceInCalendarDays(parseISO(promisedDate), parseISO(today));
+  const days = daysBetween(today, promisedDate);
   if (days <= 0) return days < 0 ? 'past' : 'today';
   return days <= SOON_DAYS ? 'soon' : 'later';
 }

@@ -1,8 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-
+import { daysBetween, shiftDate } from '../common/calendar';
 import { gradeLevels } from '../school/levels';
 import type { StudentIdentity } from '../students/api';
 
@@ -15,9 +11,7 @@ interface Dates {
 
 /** 0 for a loan that is not overdue. */
 export function daysOverdue({ dueAt, returnedAt }: Dates, today: string): number {
-  return returnedAt === null && today > dueAt
-    ? differenceInCalendarDays(parseISO(today), parseISO(dueAt))
-    : 0;
+  return returnedAt === null && today > dueAt ? daysBetween(dueAt, today) : 0;
 }
 
 export function withDaysOverdue<Loan extends Dates>(loans: Loan[], today: string) {
@@ -32,7 +26,7 @@ export function libraryGlanceOf(openLoans: Dates[], today: string) {
 }
 
 export function usualDueDate(today: string): string {
-  return lightFormat(addDays(parseISO(today), USUAL_LOAN_DAYS), 'yyyy-MM-dd');
+  return shiftDate(today, USUAL_LOAN_DAYS);
 }
 
 /** By grade level and section, with students who are not enrolled last. */

@@ -1,9 +1,9 @@
+import { shiftDate } from '@talaan/core/common/calendar';
 import type { GradeLevel } from '@talaan/core/school/levels';
 import { insertMany } from '@talaan/server/db/bulk';
 import { sql } from 'kysely';
 
 import type { RecordSeeder } from './records';
-import { shiftDate } from './structure';
 
 function noClassDaysOf({ startsOn }: { startsOn: string }) {
   const year = Number(startsOn.slice(0, 4));

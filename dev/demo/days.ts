@@ -1,8 +1,6 @@
-import { isWeekend } from '@talaan/core/attendance/calendar';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { daysBetween, isWeekend, shiftDate } from '@talaan/core/common/calendar';
 
 import type { Random } from './random';
-import { shiftDate } from './structure';
 
 /** That day, or the Friday before if it falls on a weekend. */
 export function weekdayBy(date: string): string {
@@ -15,6 +13,6 @@ export function someWeekday(
   year: { startsOn: string; endsOn: string },
   lastDay: string,
 ): string {
-  const days = differenceInCalendarDays(lastDay < year.endsOn ? lastDay : year.endsOn, year.startsOn);
+  const days = daysBetween(year.startsOn, lastDay < year.endsOn ? lastDay : year.endsOn);
   return weekdayBy(shiftDate(year.startsOn, random.between(0, days)));
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { shiftDate } from '@talaan/core/common/calendar';
 import { lowerInProportion, scheduleOf } from '@talaan/core/fees/schedule';
 import { insertMany } from '@talaan/server/db/bulk';
 import { issueInvoices } from '@talaan/server/fees/invoices';
@@ -8,7 +9,6 @@ import { issueNumbers } from '@talaan/server/fees/serialNumbers';
 import type { Random } from './random';
 import type { RecordSeeder } from './records';
 import type { DemoSchool } from './school';
-import { shiftDate } from './structure';
 
 const grants = [
   { kind: 'subsidy', label: 'ESC grant', amount: 9000_00 },

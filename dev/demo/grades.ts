@@ -1,5 +1,5 @@
+import { daysBetween } from '@talaan/core/common/calendar';
 import { insertMany } from '@talaan/server/db/bulk';
-import { differenceInDays } from 'date-fns/differenceInDays';
 
 import type { RecordSeeder } from './records';
 
@@ -9,7 +9,7 @@ export const seedGrades: RecordSeeder = async (
   random,
 ) => {
   const grades = enrollments.flatMap(({ id: enrollmentId, student, year, section }) => {
-    const elapsed = differenceInDays(today, year.startsOn) / differenceInDays(year.endsOn, year.startsOn);
+    const elapsed = daysBetween(year.startsOn, today) / daysBetween(year.startsOn, year.endsOn);
     const lockedQuarters = Math.min(4, Math.max(1, Math.floor(4 * elapsed)));
     const ability = student === featured ? 87 : random.around(84, 12);
 

@@ -1,8 +1,8 @@
+import { shiftDate } from '@talaan/core/common/calendar';
 import { insertMany } from '@talaan/server/db/bulk';
 
 import { someWeekday, weekdayBy } from './days';
 import type { RecordSeeder } from './records';
-import { shiftDate } from './structure';
 
 const times = ['08:30', '09:30', '10:30', '13:00', '14:00', '15:30'];
 

@@ -1,12 +1,11 @@
+import { daysBetween, shiftDate } from '@talaan/core/common/calendar';
 import type { Dose } from '@talaan/core/health/api';
 import { insertMany } from '@talaan/server/db/bulk';
-import { differenceInDays } from 'date-fns/differenceInDays';
 
 import { someWeekday } from './days';
 import type { Random } from './random';
 import type { RecordSeeder } from './records';
 import type { DemoSchool } from './school';
-import { shiftDate } from './structure';
 
 const commonBloodTypes = ['O+', 'O+', 'O+', 'O+', 'A+', 'A+', 'B+', 'B+', 'AB+'] as const;
 
@@ -39,7 +38,7 @@ function visitsOf({ today, students, enrollments, featured }: DemoSchool, random
     function weighing(week: number) {
       const date = shiftDate(year.startsOn, 7 * week + (section.cohort % 5));
       const { taller, heavier } = builds.get(student.id)!;
-      const pastTwelve = differenceInDays(date, student.birthDate) / 365 - 12;
+      const pastTwelve = daysBetween(student.birthDate, date) / 365 - 12;
       const centimetres = 146 + taller + pastTwelve * (student.sex === 'male' ? 4.6 : 2.2);
       const kilograms = (17.8 + heavier + pastTwelve * 0.6) * (centimetres / 100) ** 2;
       return {

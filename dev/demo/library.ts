@@ -1,9 +1,9 @@
+import { shiftDate } from '@talaan/core/common/calendar';
 import { usualDueDate } from '@talaan/core/library/rules';
 import { insertMany } from '@talaan/server/db/bulk';
 
 import { someWeekday, weekdayBy } from './days';
 import type { RecordSeeder } from './records';
-import { shiftDate } from './structure';
 
 const titles = [
   'Noli Me Tangere',

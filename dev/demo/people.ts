@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Role } from '@talaan/core/accounts/permissions';
+import { shiftDate } from '@talaan/core/common/calendar';
 import { insertMany } from '@talaan/server/db/bulk';
 import type { Db } from '@talaan/server/db/tables';
 import { saveStudents } from '@talaan/server/students/saveStudents';
 
 import { barangays, firstNames, parentNames, streets, surnames } from './names';
 import type { Random } from './random';
-import { shiftDate } from './structure';
 
 export const SECTION_SIZE = 40;
 

@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { shiftDate } from '@talaan/core/common/calendar';
 import type { GradeLevel } from '@talaan/core/school/levels';
 import { insertMany } from '@talaan/server/db/bulk';
 import type { Db } from '@talaan/server/db/tables';
-import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { nextMonday } from 'date-fns/nextMonday';
-import { parseISO } from 'date-fns/parseISO';
-
-export const shiftDate = (date: string, days: number) =>
-  lightFormat(addDays(parseISO(date), days), 'yyyy-MM-dd');
 
 const curriculum = [
   ['MATH', 'Mathematics', 300],

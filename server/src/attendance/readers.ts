@@ -1,6 +1,6 @@
 import type { PackedAttendance } from '@talaan/core/attendance/api';
-import { datesOfMonth } from '@talaan/core/attendance/calendar';
 import { summaryOf, unpack, type Attendance } from '@talaan/core/attendance/rules';
+import { datesOfMonth } from '@talaan/core/common/calendar';
 import { sql, type Expression } from 'kysely';
 
 import { prepared } from '../db/prepared';

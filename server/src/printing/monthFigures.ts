@@ -1,5 +1,5 @@
-import { datesOfMonth, isWeekend } from '@talaan/core/attendance/calendar';
 import { LONG_ABSENCE_DAYS, schoolDaysOf, summaryOf } from '@talaan/core/attendance/rules';
+import { datesOfMonth, isWeekend } from '@talaan/core/common/calendar';
 import { divideHalfUp } from '@talaan/core/common/numbers';
 
 import { readSectionMonth } from '../attendance/readers';

@@ -1,6 +1,6 @@
 import { statuses } from '@talaan/core/attendance/api';
-import { weekdayNames, weekdayOf } from '@talaan/core/attendance/calendar';
 import { formatRate } from '@talaan/core/attendance/rules';
+import { weekdayNames, weekdayOf } from '@talaan/core/common/calendar';
 import { formatDay, monthName } from '@talaan/core/common/formats';
 import type { Language } from '@talaan/core/common/phrases';
 import { placementName } from '@talaan/core/school/levels';

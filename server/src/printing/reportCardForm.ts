@@ -1,4 +1,3 @@
-import { monthsSpanning } from '@talaan/core/attendance/calendar';
 import {
   formatRate,
   schoolDaysOf,
@@ -6,6 +5,7 @@ import {
   type Attendance,
   type Summary,
 } from '@talaan/core/attendance/rules';
+import { monthsSpanning } from '@talaan/core/common/calendar';
 import { monthName } from '@talaan/core/common/formats';
 import { formatShort } from '@talaan/core/common/numbers';
 import type { Language } from '@talaan/core/common/phrases';

@@ -14,8 +14,6 @@ export const attendance = {
   rate: ['Attendance rate', 'Porsiyento ng pagpasok'],
   total: ['Total', 'Lahat'],
   lateHours: ['Late hours', 'Oras ng pagkahuli'],
-  previousMonth: ['Previous month', 'Nakaraang buwan'],
-  nextMonth: ['Next month', 'Susunod na buwan'],
 
   // Their first letters mark the roll, so each must differ from the others'.
   present: ['Present', 'Pumasok'],
@@ -35,8 +33,6 @@ export const attendance = {
     'Walang pasok: {{reason}}. Mananatili ang mga tala sa araw na ito, pero hindi bibilangin.',
   ],
 
-  date: ['Date', 'Petsa'],
-  today: ['Today', 'Ngayong araw'],
   timeIn: ['Time in', 'Oras ng pagpasok'],
   timeOut: ['Time out', 'Oras ng paglabas'],
   timeInHint: [

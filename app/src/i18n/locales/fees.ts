@@ -89,7 +89,6 @@ export const fees = {
   toYear: ['To school year', 'Sa taong panuruan'],
   movedFrom: ['Credit from {{year}}', 'Sobrang bayad mula {{year}}'],
   movedTo: ['Credit moved to {{year}}', 'Sobrang bayad na inilipat sa {{year}}'],
-  date: ['Date', 'Petsa'],
 
   takePayment: ['Take a payment', 'Tumanggap ng bayad'],
   savePayment: ['Save payment', 'I-save ang bayad'],
@@ -163,8 +162,6 @@ export const fees = {
   earlierYears: ['From earlier years', 'Mula sa mga nakaraang taon'],
   earlierOf: ['{{amount}} from earlier years', '{{amount}} mula sa mga nakaraang taon'],
   since: ['Since {{date}}', 'Mula {{date}}'],
-  studentCount_one: ['{{count}} student', '{{count}} mag-aaral'],
-  studentCount_other: ['{{count}} students', '{{count}} na mag-aaral'],
   notesCaption: ['Those falling due', 'Mga malapit na ang takda'],
   noOpenNotes: ['No promissory note is open', 'Walang bukas na promissory note'],
   notesDue: [

@@ -17,7 +17,6 @@ export const guidance = {
   sessions: ['Sessions', 'Mga sesyon'],
   count_one: ['{{count}} session', '{{count}} sesyon'],
   count_other: ['{{count}} sessions', '{{count}} na sesyon'],
-  date: ['Date', 'Petsa'],
   time: ['Time', 'Oras'],
   counselor: ['Counselor', 'Counselor'],
   status_requested: ['Requested', 'Hiniling'],

@@ -45,7 +45,6 @@ export const health = {
   addVisit: ['Record a visit', 'Magtala ng konsulta'],
   visits: ['Visits and findings', 'Mga konsulta at resulta'],
   noVisits: ['No clinic visits for this school year yet', 'Wala pang konsulta sa taong panuruang ito'],
-  date: ['Date', 'Petsa'],
   visitHint: [
     'The rest is optional: fill in only what you took.',
     'Opsyonal ang iba: ilagay lang ang nakuha mo.',

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Announcement, Headline } from '@talaan/core/announcements/api';
+import { daysBetween } from '@talaan/core/common/calendar';
 import { wallClock } from '@talaan/core/common/dates';
 import { formatTime } from '@talaan/core/common/formats';
-import { millisecondsInDay } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -18,7 +18,7 @@ function usePostedWhen(publishedAt: string): string {
   const { t } = useTranslation();
   const format = useFormat();
   const { date, time } = wallClock(new Date(publishedAt), useMe().school.timeZone);
-  const daysAgo = (Date.parse(format.today()) - Date.parse(date)) / millisecondsInDay;
+  const daysAgo = daysBetween(date, format.today());
   if (daysAgo === 0) return t('announcements.today', { time: formatTime(time) });
   return daysAgo === 1 ? t('announcements.yesterday') : format.day(date);
 }

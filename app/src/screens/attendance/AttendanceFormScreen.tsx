@@ -1,7 +1,7 @@
 import { attendanceApi, statuses, type MarkAndScans, type Status } from '@talaan/core/attendance/api';
-import { formatWeekday } from '@talaan/core/attendance/calendar';
 import { markIn, noRecord } from '@talaan/core/attendance/marks';
 import { noClassReasonOn, unpack } from '@talaan/core/attendance/rules';
+import { formatWeekday } from '@talaan/core/common/calendar';
 import { formatTime } from '@talaan/core/common/formats';
 import { listName } from '@talaan/core/students/names';
 import { useTranslation } from 'react-i18next';
@@ -23,8 +23,8 @@ import { useMe } from '../../hooks/useSession';
 import { useWrite } from '../../hooks/useWrite';
 import { showToast } from '../../stores/toast';
 import type { AttendanceRoutes } from './area';
-import { markChip } from './looks';
 import { dateInAddress } from './dateInAddress';
+import { markChip } from './looks';
 
 const valuesOf = (day: MarkAndScans) => ({
   ...markIn(day),
@@ -99,7 +99,7 @@ export function AttendanceFormScreen({ studentId, date: asked }: AttendanceRoute
         <Banner tone="warning" message={t('attendance.scannedNotice')} />
       )}
       <Card>
-        {!fixedDate && <DateField name="date" label={t('attendance.date')} />}
+        {!fixedDate && <DateField name="date" label={t('common.date')} />}
         <MarkFields />
       </Card>
       {day.firstScan && day.lastScan && (

@@ -28,7 +28,7 @@ export function NoClassDayFormScreen({ id }: { id?: string }) {
         hint={t('attendance.reasonHint')}
       />
       <FieldPair>
-        <DateField name="date" label={t('attendance.date')} />
+        <DateField name="date" label={t('common.date')} />
         <DateField
           name="lastDate"
           optional

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { DayPicker } from '../../components/calendar/DayPicker';
 import { ListCard } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
 import { Chip } from '../../components/Chip';
@@ -14,7 +15,6 @@ import { Section } from '../../components/Section';
 import { Toolbar } from '../../components/Toolbar';
 import { dotted, useFormat } from '../../hooks/useFormat';
 import { useRead } from '../../hooks/useRead';
-import { DayPicker } from './calendar/DayPicker';
 import { rollChip } from './looks';
 
 const links = [

@@ -6,7 +6,7 @@ import type { AuditFields } from '../audit/auditFields';
 
 export const attendanceAuditFields: AuditFields = {
   attendance_days: {
-    date: 'attendance.date',
+    date: 'common.date',
     status: ['common.status', (status: Status) => t(`attendance.${status}`)],
     lateMinutes: 'attendance.lateMinutes',
     timeIn: ['attendance.timeIn', formatTime],
@@ -15,7 +15,7 @@ export const attendanceAuditFields: AuditFields = {
     lastScan: ['attendance.lastScan', formatTime],
   },
   no_class_days: {
-    date: 'attendance.date',
+    date: 'common.date',
     reason: 'common.reason',
     lastDate: 'attendance.lastDate',
     gradeLevels: [

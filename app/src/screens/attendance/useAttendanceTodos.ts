@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { reachOf } from '@talaan/core/accounts/permissions';
 import { attendanceApi } from '@talaan/core/attendance/api';
-import { isWeekend } from '@talaan/core/attendance/calendar';
 import { isWaiting, rollStateOf } from '@talaan/core/attendance/marks';
+import { isWeekend } from '@talaan/core/common/calendar';
 import { formatTime } from '@talaan/core/common/formats';
 import { listName } from '@talaan/core/students/names';
 import { useTranslation } from 'react-i18next';

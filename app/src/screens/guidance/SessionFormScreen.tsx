@@ -79,7 +79,7 @@ export function SessionFormScreen({ studentId, id }: GuidanceRoutes['SessionForm
         options={sessionStatuses.map((value) => ({ value, label: sessionStatusName(value) }))}
       />
       <FieldPair>
-        <DateField name="date" label={t('guidance.date')} />
+        <DateField name="date" label={t('common.date')} />
         <TimeField name="time" label={t('guidance.time')} />
       </FieldPair>
       <SelectField

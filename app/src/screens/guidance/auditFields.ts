@@ -6,7 +6,7 @@ import { sessionStatusName } from './sessionRow';
 
 export const guidanceAuditFields: AuditFields = {
   guidance_sessions: {
-    date: 'guidance.date',
+    date: 'common.date',
     time: ['guidance.time', formatTime],
     status: ['common.status', sessionStatusName],
     counselorId: 'guidance.counselor',

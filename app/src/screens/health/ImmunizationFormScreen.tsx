@@ -20,7 +20,7 @@ export function ImmunizationFormScreen({ studentId, id }: HealthRoutes['Immuniza
       blank={{ studentId, dose: 1, status: 'complete', date: useFormat().today() }}
     >
       <DoseFields statuses={doseStatuses} />
-      <DateField name="date" optional label={t('health.date')} hint={t('health.doseDateHint')} />
+      <DateField name="date" optional label={t('common.date')} hint={t('health.doseDateHint')} />
     </RecordScreen>
   );
 }

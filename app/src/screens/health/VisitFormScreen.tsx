@@ -20,7 +20,7 @@ export function VisitFormScreen({ studentId, id }: HealthRoutes['VisitForm']) {
       records={mapRead(useHealthRecord(studentId, !!id), ({ visits }) => visits)}
       blank={{ studentId, date: useFormat().today() }}
     >
-      <DateField name="date" label={t('health.date')} hint={t('health.visitHint')} />
+      <DateField name="date" label={t('common.date')} hint={t('health.visitHint')} />
       <FieldPair>
         <NumberField name="height" label={t('health.field_height')} />
         <NumberField name="weight" label={t('health.field_weight')} />

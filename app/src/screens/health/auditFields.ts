@@ -6,7 +6,7 @@ import { bloodTypeName, doseStatusName } from './words';
 
 export const healthAuditFields: AuditFields = {
   health_visits: {
-    date: 'health.date',
+    date: 'common.date',
     studentIds: listedStudents,
     height: ['health.field_height', formatShort],
     weight: ['health.field_weight', formatShort],
@@ -21,6 +21,6 @@ export const healthAuditFields: AuditFields = {
     vaccine: 'health.vaccine',
     dose: 'health.dose',
     status: ['common.status', doseStatusName],
-    date: 'health.date',
+    date: 'common.date',
   },
 };

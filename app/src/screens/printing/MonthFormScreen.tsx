@@ -1,5 +1,5 @@
 import { attendanceApi } from '@talaan/core/attendance/api';
-import { datesOfMonth, monthsSpanning } from '@talaan/core/attendance/calendar';
+import { datesOfMonth, monthsSpanning } from '@talaan/core/common/calendar';
 import { monthName } from '@talaan/core/common/formats';
 import { printingApi } from '@talaan/core/printing/api';
 import { useState } from 'react';

@@ -1,11 +1,12 @@
 import { statuses, type PackedAttendance } from '@talaan/core/attendance/api';
-import { monthsSpanning } from '@talaan/core/attendance/calendar';
 import { formatRate, noClassReasonOn, summaryOf, unpack } from '@talaan/core/attendance/rules';
+import { monthsSpanning } from '@talaan/core/common/calendar';
 import { formatDecimal } from '@talaan/core/common/numbers';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MonthCalendar } from '../../../components/calendar/MonthCalendar';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Row';
@@ -16,7 +17,6 @@ import { useYear } from '../../../hooks/useYear';
 import { spacing } from '../../../theme/tokens';
 import { dayChip, statusLooks } from '../looks';
 import { DayCard } from './DayCard';
-import { MonthCalendar } from './MonthCalendar';
 import { YearTotals } from './YearTotals';
 
 function Figure({ label, value, testID }: { label: string; value: string; testID: string }) {

@@ -1,6 +1,6 @@
 import type { AttendanceDay } from '@talaan/core/attendance/api';
-import { formatWeekday } from '@talaan/core/attendance/calendar';
 import { noRecord, timesOf } from '@talaan/core/attendance/marks';
+import { formatWeekday } from '@talaan/core/common/calendar';
 import { formatTime } from '@talaan/core/common/formats';
 import { useTranslation } from 'react-i18next';
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { DayPicker } from '../../../components/calendar/DayPicker';
 import { Screen } from '../../../components/frame/Screen';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -13,7 +14,6 @@ import { dotted, useFormat } from '../../../hooks/useFormat';
 import { useRead } from '../../../hooks/useRead';
 import { replaceWith } from '../../../navigation/routes';
 import type { AttendanceRoutes } from '../area';
-import { DayPicker } from '../calendar/DayPicker';
 import { dateInAddress } from '../dateInAddress';
 import { RollSheet } from './RollSheet';
 import { useRollDraft, type RollDraft } from './useRollDraft';

@@ -128,7 +128,7 @@ export function useFeeItems() {
         detail: format.date(movedOn),
         amount: toYearId === yearId ? amount : -amount,
         chip: { label: t('fees.credit'), tone: 'info' },
-        facts: [[t('fees.date'), format.date(movedOn)]],
+        facts: [[t('common.date'), format.date(movedOn)]],
       };
     });
 

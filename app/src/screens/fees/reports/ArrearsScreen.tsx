@@ -98,7 +98,7 @@ export function ArrearsScreen() {
                   <ListRow
                     key={nameOf(section)}
                     title={nameOf(section)}
-                    detail={t('fees.studentCount', { count: section.students.length })}
+                    detail={t('students.count', { count: section.students.length })}
                     trailing={<RowAmount amount={section.overdue + section.earlier} />}
                     onPress={() => setOpenName(nameOf(section))}
                   />

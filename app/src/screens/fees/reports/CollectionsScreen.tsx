@@ -7,6 +7,7 @@ import { listName } from '@talaan/core/students/names';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DayPicker } from '../../../components/calendar/DayPicker';
 import { Card, ListCard } from '../../../components/Card';
 import { DownloadButton } from '../../../components/DownloadButton';
 import { Screen } from '../../../components/frame/Screen';
@@ -14,7 +15,6 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { dotted, useFormat } from '../../../hooks/useFormat';
 import { useRead } from '../../../hooks/useRead';
-import { DayPicker } from '../../attendance/calendar/DayPicker';
 import { AmountLine, LeadFigure, RowAmount } from '../Amounts';
 
 export function CollectionsScreen() {

@@ -2,13 +2,13 @@ import { healthApi } from '@talaan/core/health/api';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DayPicker } from '../../../components/calendar/DayPicker';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useScreenForm } from '../../../components/form/useScreenForm';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRead } from '../../../hooks/useRead';
 import { useWrite } from '../../../hooks/useWrite';
-import { DayPicker } from '../../attendance/calendar/DayPicker';
 import { MeasureTable } from './MeasureTable';
 
 const schema = healthApi.saveMeasures.input.omit({ date: true });

@@ -48,7 +48,7 @@ export function RoundFormScreen({ sectionId, round }: HealthRoutes['RoundForm'])
               statuses={givenStatuses}
               known={section.data?.students.flatMap(({ doses }) => doses)}
             />
-            <DateField name="date" label={t('health.date')} />
+            <DateField name="date" label={t('common.date')} />
           </Card>
           <Section title={t('students.count', { count: givenTo.length })}>
             <Card>

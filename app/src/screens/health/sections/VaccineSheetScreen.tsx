@@ -51,7 +51,7 @@ export function VaccineSheetScreen({ sectionId, vaccine, dose = '1' }: HealthRou
     >
       <Card>
         <DoseFields statuses={givenStatuses} known={students.flatMap(({ doses }) => doses)} />
-        <DateField name="date" label={t('health.date')} />
+        <DateField name="date" label={t('common.date')} />
         <CheckField name="restAreDue" label={t('health.restAreDue')} hint={t('health.restAreDueHint')} />
       </Card>
       <GivenToField students={students} />

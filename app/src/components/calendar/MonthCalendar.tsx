@@ -1,15 +1,15 @@
-import { formatWeekday, weekdayNames, weeksOfMonth } from '@talaan/core/attendance/calendar';
+import { formatWeekday, weekdayNames, weeksOfMonth } from '@talaan/core/common/calendar';
 import { monthName } from '@talaan/core/common/formats';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ChipProps } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { dotted, useFormat } from '../../../hooks/useFormat';
-import { radius, spacing, TOUCH_TARGET } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
+import { dotted, useFormat } from '../../hooks/useFormat';
+import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import type { ChipProps } from '../Chip';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 interface Props {
   /** Those that can be turned to, as YYYY-MM. */
@@ -30,7 +30,7 @@ export function MonthCalendar({ months, month, onTurn, chosen, onChoose, lookOf 
     const next = months[months.indexOf(month) + step];
     return (
       <Touchable
-        aria-label={t(step < 0 ? 'attendance.previousMonth' : 'attendance.nextMonth')}
+        aria-label={t(step < 0 ? 'common.previousMonth' : 'common.nextMonth')}
         disabled={!next}
         onPress={() => next && onTurn(next)}
         style={[styles.centred, !next && styles.disabled]}

@@ -1,16 +1,16 @@
-import { monthsSpanning, weekdayNames, weekdayOf } from '@talaan/core/attendance/calendar';
+import { monthsSpanning, weekdayNames, weekdayOf } from '@talaan/core/common/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { useFormat } from '../../../hooks/useFormat';
-import { useMe } from '../../../hooks/useSession';
-import { radius } from '../../../theme/tokens';
-import { themedStyles } from '../../../theme/useTheme';
+import { useFormat } from '../../hooks/useFormat';
+import { useMe } from '../../hooks/useSession';
+import { radius } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { MonthCalendar } from './MonthCalendar';
 
 /** A header's pill that opens a calendar of the school's years. */
@@ -34,7 +34,7 @@ export function DayPicker({ date, onChange }: { date: string; onChange: (date: s
   return (
     <>
       <Touchable
-        aria-label={`${t('attendance.date')}: ${shown}`}
+        aria-label={`${t('common.date')}: ${shown}`}
         onPress={() => setOpenMonth(date.slice(0, 7))}
         style={styles.pill}
       >
@@ -46,12 +46,12 @@ export function DayPicker({ date, onChange }: { date: string; onChange: (date: s
       {openMonth && (
         <Dialog
           sheet
-          title={t('attendance.date')}
+          title={t('common.date')}
           onClose={close}
           actions={
             <>
               <Button kind="plain" label={t('common.cancel')} onPress={close} />
-              <Button kind="soft" label={t('attendance.today')} onPress={() => choose(today)} />
+              <Button kind="soft" label={t('common.today')} onPress={() => choose(today)} />
             </>
           }
         >

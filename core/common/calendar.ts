@@ -1,10 +1,19 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-import { monthName } from '../common/formats';
-import { say, type Language, type Phrase } from '../common/phrases';
+import { monthName } from './formats';
+import { say, type Language, type Phrase } from './phrases';
+
+export const shiftDate = (date: string, days: number) =>
+  lightFormat(addDays(parseISO(date), days), 'yyyy-MM-dd');
+
+/** Negative if `to` is the earlier. */
+export const daysBetween = (from: string, to: string) =>
+  differenceInCalendarDays(parseISO(to), parseISO(from));
 
 const weekdays: Phrase[] = [
   ['Sunday', 'Linggo'],
