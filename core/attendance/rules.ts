@@ -1,3 +1,4 @@
+import { NO_VALUE } from '../common/formats';
 import { divideHalfUp, formatDecimal, sumOf } from '../common/numbers';
 import type { AttendanceDay, PackedAttendance, Status } from './api';
 
@@ -57,5 +58,5 @@ export function summaryOf(attendance: Attendance, month?: string): Summary {
 }
 
 export function formatRate(rate: number | null): string {
-  return rate === null ? '—' : `${formatDecimal(rate, 1)}%`;
+  return rate === null ? NO_VALUE : `${formatDecimal(rate, 1)}%`;
 }

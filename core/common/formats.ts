@@ -1,5 +1,7 @@
 import { say, type Language, type Phrase } from './phrases';
 
+export const NO_VALUE = '—';
+
 const months: Phrase[] = [
   ['January', 'Enero'],
   ['February', 'Pebrero'],

@@ -1,9 +1,8 @@
+import { NO_VALUE } from '@talaan/core/common/formats';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import { Text } from './Text';
-
-export const NO_VALUE = '—';
 
 /** A longer label wraps, so that only a long value takes a whole line. */
 const LABEL_SHARE = 0.37;

@@ -1,19 +1,11 @@
 import { sumOf } from '@talaan/core/common/numbers';
 import type { Arrears, Collections, OpenNote, Takings } from '@talaan/core/fees/api';
 import { settle, timingOf } from '@talaan/core/fees/rules';
-import type { Expression } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Db, Row } from '../db/tables';
-import { selectIdentities } from '../students/queries';
+import { identityOf, selectIdentities } from '../students/queries';
 import { ledgerOf } from './ledgers';
 import { selectReceipts } from './payments';
-
-function studentOf(db: Db, studentId: Expression<string>, yearId: Expression<string> | string | null) {
-  return jsonObjectFrom(selectIdentities(db, yearId).where('students.id', '=', studentId))
-    .$notNull()
-    .as('student');
-}
 
 function takingsOf(receipts: Row<'payments'>[]): Takings {
   const counted = receipts.filter(({ voidReason }) => voidReason === null);
@@ -25,7 +17,7 @@ function takingsOf(receipts: Row<'payments'>[]): Takings {
 /** `yearId` says only which year's sections the students are shown with. */
 export async function readCollections(db: Db, date: string, yearId: string | null): Promise<Collections> {
   const receipts = await selectReceipts(db)
-    .select((eb) => studentOf(db, eb.ref('payments.studentId'), yearId))
+    .select(identityOf(db, 'payments.studentId', yearId))
     .where('paidOn', '=', date)
     .orderBy('recordedAt')
     .orderBy('receiptNo')
@@ -86,7 +78,7 @@ export async function readOpenNotes(db: Db, today: string): Promise<OpenNote[]> 
     .selectFrom('promissoryNotes as note')
     .selectAll('note')
     .select((eb) => [
-      studentOf(db, eb.ref('note.studentId'), eb.ref('note.yearId')),
+      identityOf(db, 'note.studentId', eb.ref('note.yearId')),
       eb
         .selectFrom('yearLedgers')
         .select('balance')

@@ -1,3 +1,5 @@
+import { NO_VALUE } from '@talaan/core/common/formats';
+
 import type { Table } from '../files/pdfTable';
 
 export function letterhead(schoolName: string, title: string, subtitle: string): Table {
@@ -17,7 +19,7 @@ export function facts(...labelled: [label: string, value: string | null | undefi
     columns: labelled.map((_, index) => ({ width: index === 0 ? 5 : 2 })),
     rows: [
       { cells: labelled.map(([label]) => label), look: 'small', spaceAbove: 7 },
-      { cells: labelled.map(([, value]) => value ?? '—'), look: 'strong' },
+      { cells: labelled.map(([, value]) => value ?? NO_VALUE), look: 'strong' },
     ],
   };
 }

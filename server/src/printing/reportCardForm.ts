@@ -6,7 +6,7 @@ import {
   type Summary,
 } from '@talaan/core/attendance/rules';
 import { monthsSpanning } from '@talaan/core/common/calendar';
-import { monthName } from '@talaan/core/common/formats';
+import { monthName, NO_VALUE } from '@talaan/core/common/formats';
 import { formatShort } from '@talaan/core/common/numbers';
 import type { Language } from '@talaan/core/common/phrases';
 import type { GradeReport } from '@talaan/core/grades/api';
@@ -47,7 +47,7 @@ function gradesTable(report: GradeReport, language: Language): Table {
         cells: [
           subjectName,
           ...scores.map((score, index) =>
-            score !== null ? formatShort(score) : runs.includes(index + 1) ? '' : '—',
+            score !== null ? formatShort(score) : runs.includes(index + 1) ? '' : NO_VALUE,
           ),
           finalOf(final),
           t(remark),
@@ -58,7 +58,7 @@ function gradesTable(report: GradeReport, language: Language): Table {
         cells: [
           t(report.complete ? 'average' : 'averageSoFar'),
           ...quarters.map(() => ''),
-          finalOf(report.gpa) || '—',
+          finalOf(report.gpa) || NO_VALUE,
         ],
       },
     ],

@@ -29,16 +29,13 @@ export function selectIdentities(db: Db, yearId: Expression<string> | string | n
   return db.selectFrom('students').select([...identityColumns, placementIn(db, yearId)]);
 }
 
-const identities = (db: Db, yearId: string | null) =>
-  db.selectFrom('students').select([...identityColumns, placementIn(db, yearId)]);
-
 export function readIdentity(db: Db, id: string, yearId: string | null) {
-  return identities(db, yearId).where('id', '=', id).executeTakeFirstOrThrow();
+  return selectIdentities(db, yearId).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 /** The student that a column names, for a desk's list of many students' records. */
-export function identityOf(db: Db, idColumn: string, yearId: string | null) {
-  return jsonObjectFrom(identities(db, yearId).where('id', '=', sql.ref<string>(idColumn)))
+export function identityOf(db: Db, idColumn: string, yearId: Expression<string> | string | null) {
+  return jsonObjectFrom(selectIdentities(db, yearId).where('id', '=', sql.ref<string>(idColumn)))
     .$notNull()
     .as('student');
 }

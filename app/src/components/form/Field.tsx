@@ -1,10 +1,10 @@
+import { NO_VALUE } from '@talaan/core/common/formats';
 import { use, useEffect, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
-import { NO_VALUE } from '../Facts';
 import { Text } from '../Text';
 import { Words } from '../Words';
 import { FormContext } from './useSavingForm';

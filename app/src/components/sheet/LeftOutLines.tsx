@@ -1,4 +1,4 @@
-import type { UnplacedLine } from '@talaan/core/grades/paste';
+import type { UnplacedLine } from '@talaan/core/students/paste';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -17,13 +17,13 @@ export function LeftOutLines({ lines, onDismiss }: { lines: LeftOutLine[]; onDis
   return (
     <Banner
       tone="warning"
-      message={t('grades.unplaced')}
+      message={t('students.unplaced')}
       trailing={<IconButton icon="times" label={t('common.dismiss')} onPress={onDismiss} />}
     >
       <ScrollView tabIndex={0} style={styles.lines}>
         {lines.map(({ line, why }, index) => (
           <Text key={index} variant="caption" tone="warning">
-            “{line.trim().slice(0, 80)}” {t(`grades.unplaced_${why}`)}
+            “{line.trim().slice(0, 80)}” {t(`students.unplaced_${why}`)}
           </Text>
         ))}
       </ScrollView>

@@ -1,4 +1,4 @@
-import { placePaste } from '@talaan/core/grades/paste';
+import { placePaste } from '@talaan/core/students/paste';
 import { t } from 'i18next';
 
 import { showToast } from '../../stores/toast';
@@ -10,6 +10,6 @@ export function readPaste(...[clipboard, ...place]: Parameters<typeof placePaste
   // A whole spreadsheet column ends in thousands of empty lines.
   const copied = clipboard.replace(/(?<![\r\n])[\r\n]+$/, '');
   if (copied.length <= LONGEST_PASTE) return placePaste(copied, ...place);
-  showToast(t('grades.pasteTooLong'), 'danger');
+  showToast(t('students.pasteTooLong'), 'danger');
   return null;
 }

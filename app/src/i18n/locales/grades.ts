@@ -71,17 +71,6 @@ export const grades = {
     'Pasted {{count}} scores. Check them, then save.',
     'Na-paste ang {{count}} na marka. Suriin, saka i-save.',
   ],
-  pasteTooLong: [
-    'That is too much to paste. Copy only this class’s rows.',
-    'Masyadong marami iyan. Kopyahin lang ang sa klaseng ito.',
-  ],
-  unplaced: ['These were left out:', 'Hindi isinama ang mga ito:'],
-  unplaced_noMatch: ['fits no student in this class', 'walang katugmang mag-aaral sa klase'],
-  unplaced_ambiguous: ['fits more than one student', 'higit sa isa ang katugmang mag-aaral'],
-  unplaced_repeated: ['names the same student as another line', 'kapareho ng mag-aaral sa ibang linya'],
-  unplaced_pastEnd: ['is past the last student', 'lampas sa huling mag-aaral'],
-  unplaced_tooWide: ['doesn’t fit the sheet’s columns', 'hindi kasya sa mga column'],
-  unplaced_closed: ['falls on a cell that can’t be changed', 'tumapat sa cell na hindi mababago'],
 
   lock: ['Lock', 'I-lock'],
   lockQuarter: ['Lock {{quarter}}', 'I-lock ang {{quarter}}'],

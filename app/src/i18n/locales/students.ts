@@ -82,4 +82,16 @@ export const students = {
     'Ang may tsek lang ang kasama sa GPA. Nananatili ang marka sa inalisan ng tsek, at babalik kapag nilagyan muli.',
   ],
   otherClass: ['Add a class of another section', 'Magdagdag ng klase ng ibang seksyon'],
+
+  pasteTooLong: [
+    'That is too much to paste. Copy only this class’s rows.',
+    'Masyadong marami iyan. Kopyahin lang ang sa klaseng ito.',
+  ],
+  unplaced: ['These were left out:', 'Hindi isinama ang mga ito:'],
+  unplaced_noMatch: ['fits no student in this class', 'walang katugmang mag-aaral sa klase'],
+  unplaced_ambiguous: ['fits more than one student', 'higit sa isa ang katugmang mag-aaral'],
+  unplaced_repeated: ['names the same student as another line', 'kapareho ng mag-aaral sa ibang linya'],
+  unplaced_pastEnd: ['is past the last student', 'lampas sa huling mag-aaral'],
+  unplaced_tooWide: ['doesn’t fit the sheet’s columns', 'hindi kasya sa mga column'],
+  unplaced_closed: ['falls on a cell that can’t be changed', 'tumapat sa cell na hindi mababago'],
 } satisfies Phrases;

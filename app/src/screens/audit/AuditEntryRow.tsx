@@ -1,11 +1,11 @@
 import type { AuditAction, AuditEntry } from '@talaan/core/audit/api';
 import { recordKinds } from '@talaan/core/audit/kinds';
+import { NO_VALUE } from '@talaan/core/common/formats';
 import { say } from '@talaan/core/common/phrases';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { NO_VALUE } from '../../components/Facts';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { dotted, useFormat } from '../../hooks/useFormat';

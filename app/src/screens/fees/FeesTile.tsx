@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { NO_VALUE } from '@talaan/core/common/formats';
 import type { FeesGlance } from '@talaan/core/fees/api';
 import { formatPesos } from '@talaan/core/fees/words';
 import { useTranslation } from 'react-i18next';
 
-import { NO_VALUE } from '../../components/Facts';
 import { Tile } from '../../components/Tile';
 import { useFormat } from '../../hooks/useFormat';
 import { OtherYears } from './account/OtherYears';

@@ -1,3 +1,4 @@
+import { NO_VALUE } from '@talaan/core/common/formats';
 import { formatDecimal } from '@talaan/core/common/numbers';
 import type { GradeReport } from '@talaan/core/grades/api';
 import { formatFinal, PASSING, quarterName } from '@talaan/core/grades/rules';
@@ -6,7 +7,6 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { NO_VALUE } from '../../components/Facts';
 import { LineChart } from '../../components/LineChart';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { NO_VALUE } from '@talaan/core/common/formats';
 import type { Dashboard } from '@talaan/core/dashboard/api';
 import { formatFinal } from '@talaan/core/grades/rules';
 import { useTranslation } from 'react-i18next';
 
-import { NO_VALUE } from '../../components/Facts';
 import { Tile } from '../../components/Tile';
 
 export function GradesTile({ glance }: { glance: Dashboard['grades'] }) {

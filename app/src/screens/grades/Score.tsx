@@ -1,3 +1,4 @@
+import { NO_VALUE } from '@talaan/core/common/formats';
 import { formatShort } from '@talaan/core/common/numbers';
 import type { SubjectResult } from '@talaan/core/grades/api';
 import { formatFinal, PASSING } from '@talaan/core/grades/rules';
@@ -6,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { NO_VALUE } from '../../components/Facts';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';

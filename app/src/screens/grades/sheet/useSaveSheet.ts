@@ -1,3 +1,4 @@
+import { NO_VALUE } from '@talaan/core/common/formats';
 import { formatShort } from '@talaan/core/common/numbers';
 import { gradesApi, type ClassSheet } from '@talaan/core/grades/api';
 import { gradeIn } from '@talaan/core/grades/progress';
@@ -5,7 +6,6 @@ import { listName } from '@talaan/core/students/names';
 import { t } from 'i18next';
 
 import type { ApiError } from '../../../api/api';
-import { NO_VALUE } from '../../../components/Facts';
 import type { LeftOutLine } from '../../../components/sheet/LeftOutLines';
 import { useFormat } from '../../../hooks/useFormat';
 import { useWrite } from '../../../hooks/useWrite';

@@ -1,4 +1,4 @@
-import { fold, foldedWords, type PersonName } from '../students/names';
+import { fold, foldedWords, type PersonName } from './names';
 
 interface Pupil extends PersonName {
   studentId: string;

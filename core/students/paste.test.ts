@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { fullName, listName } from '../students/names';
+import { fullName, listName } from './names';
 import { placePaste } from './paste';
 
 const roster = [
