@@ -57,8 +57,8 @@ function ActionMenu({ actions }: { actions: Action[] }) {
 export function Toolbar({ actions, children }: { actions: Action[]; children?: ReactNode }) {
   const folded = !useIsWide() && actions.length > 1;
   return (
-    <Row align="spread">
-      {children}
+    <Row align="spread" style={folded && styles.oneLine}>
+      <Row style={styles.filters}>{children}</Row>
       <Row style={styles.actions}>
         {folded ? (
           <ActionMenu actions={actions} />
@@ -70,4 +70,8 @@ export function Toolbar({ actions, children }: { actions: Action[]; children?: R
   );
 }
 
-const styles = StyleSheet.create({ actions: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  oneLine: { flexWrap: 'nowrap' },
+  filters: { flexShrink: 1 },
+  actions: { rowGap: 0 },
+});

@@ -13,6 +13,7 @@ import { Words } from '../Words';
 
 /** The header doesn't scroll away, so a title with more letters than this is set smaller. */
 const LONG_TITLE = 28;
+const LETTER_WIDTH = 14;
 
 interface Props {
   title: string;
@@ -28,6 +29,7 @@ export function Header({ title, subtitle, leading, column, children }: Props) {
   const { key } = useRoute();
   const isPushed = useNavigationState(({ type, routes }) => type === 'stack' && routes[0]?.key !== key);
   const isLong = title.length > LONG_TITLE;
+  const longestWord = Math.max(...title.split(' ').map((word) => word.length));
 
   return (
     <Gradient role="banner" style={{ paddingTop: useSafeAreaInsets().top }}>
@@ -43,7 +45,7 @@ export function Header({ title, subtitle, leading, column, children }: Props) {
           leading
         )}
         <Row style={styles.rest}>
-          <Words room={isLong ? 200 : Math.min(140, 60 + title.length * 6)}>
+          <Words room={isLong ? 200 : Math.max(110, longestWord * LETTER_WIDTH)}>
             <Text
               variant={isLong ? 'heading' : 'title'}
               tone="onFill"

@@ -70,7 +70,7 @@ export const accounts = {
   caption: ['Staff, roles and passwords', 'Mga kawani, tungkulin at password'],
   addStaff: ['Add staff', 'Magdagdag ng kawani'],
   studentAccounts: ['Students’ accounts', 'Account ng mga mag-aaral'],
-  findStaff: ['Find by name, username or role', 'Hanapin ayon sa pangalan, username o tungkulin'],
+  findStaff: ['Find by name, username or role', 'Maghanap ng kawani'],
   noStaffMatch: ['Nobody matches', 'Walang tumugma'],
   staffAccount: ['Staff account', 'Account ng kawani'],
   username: ['Username', 'Username'],
