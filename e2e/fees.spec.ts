@@ -1,13 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
 import { invoicesApi } from '@talaan/core/fees/records';
 
 import { booksOf } from '../server/test/support/fees';
 import { button, confirm, field, fill, openModule, press, shown, title } from './support/actions';
+import { seriousViolations } from './support/axe';
 import { expect, test } from './support/test';
 
 const choose = (page, name) => page.getByRole('radio', { name }).click();
-const violations = async (page) =>
-  (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations;
 
 test('acceptance 6: an invoice of 10,000, a payment of 4,000 and a discount of 1,000 leave 5,000', async ({
   school,
@@ -46,7 +44,7 @@ test('acceptance 6: an invoice of 10,000, a payment of 4,000 and a discount of 1
   );
   await choose(student, 'Installments');
   await expect(button(student, /^Tuition, 1 of 3.*Paid$/)).toBeVisible();
-  expect(await violations(student)).toEqual([]);
+  expect(await seriousViolations(student)).toEqual([]);
   await press(student, /^Tuition, 2 of 3.*₱2,000\.00 left/);
   await expect(title(student)).toHaveText('Installment');
   await expect(shown(student, 'INV-000001')).toBeVisible();

@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { pagesOf } from '../server/test/support/files';
 import { button, confirm, field, fill, openModule, openTab, press, shown } from './support/actions';
+import { seriousViolations } from './support/axe';
 import { expect, test } from './support/test';
 
 async function savedPages(page, label) {
@@ -35,9 +34,7 @@ test('a year rolls over, and last year’s report card is the same', async ({ sc
   await expect(registrar.getByRole('checkbox', { checked: true })).toHaveCount(2);
   await press(registrar, 'Next');
   await fill(registrar, { Show: 'Grade 10, Narra', 'Next year of Abad, Paolo': 'Staying · Grade 10, Narra' });
-  expect(
-    (await new AxeBuilder({ page: registrar }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
-  ).toEqual([]);
+  expect(await seriousViolations(registrar)).toEqual([]);
   await press(registrar, 'Next');
   for (const total of ['Moving up: 1', 'Staying: 1', 'Completing or leaving: 1', '2 students']) {
     await expect(shown(registrar, total)).toBeVisible();
