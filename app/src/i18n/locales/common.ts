@@ -24,7 +24,7 @@ export const common = {
   hide: ['Hide what is typed', 'Itago ang na-type'],
   keepEditing: ['Keep editing', 'Ituloy ang pag-edit'],
   loading: ['Loading', 'Naglo-load'],
-  moreActions: ['More actions', 'Iba pang gawain'],
+  moreActions: ['More actions', 'Iba pa'],
   name: ['Name', 'Pangalan'],
   next: ['Next', 'Susunod'],
   no: ['No', 'Hindi'],
