@@ -10,7 +10,7 @@ export interface Answer<Reply> {
   etag?: string;
 }
 
-export interface SendOptions<Reply> {
+interface SendOptions<Reply> {
   language: Language;
   token?: string;
   /** The copy at hand. It is given back if nothing has changed. */

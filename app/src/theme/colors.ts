@@ -40,7 +40,7 @@ const schemes = {
     info: { text: '#8FB6FF', tint: '#1B2B4D' },
   },
 };
-export type Scheme = keyof typeof schemes;
+type Scheme = keyof typeof schemes;
 
 export function buildTheme(scheme: Scheme, accentName: AccentName) {
   const { from, to, lightTint, onDark, darkTint } = accents[accentName];

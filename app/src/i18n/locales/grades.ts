@@ -33,12 +33,7 @@ export const grades = {
     'From 0 to 100. The student sees it once it is locked.',
     'Mula 0 hanggang 100. Makikita ito ng mag-aaral kapag naka-lock na.',
   ],
-  findStudent: ['Find a student', 'Maghanap ng mag-aaral'],
   noClasses: ['No classes for this school year yet', 'Wala pang klase sa taong panuruang ito'],
-  noClassesHint: [
-    'Ask the registrar, who gives each section its subjects and teachers.',
-    'Magtanong sa registrar, na nagbibigay ng asignatura at guro sa bawat seksyon.',
-  ],
   onlyOpen: ['Only classes not yet locked', 'Mga klaseng hindi pa naka-lock lang'],
   lockedClasses: [
     '{{locked}} of {{total}} classes have locked {{quarter}}',

@@ -2,6 +2,10 @@ import type { Phrases } from '@talaan/core/common/phrases';
 
 export const school = {
   title: ['School', 'Paaralan'],
+  askRegistrar: [
+    'Ask the registrar, who gives each section its subjects and teachers.',
+    'Magtanong sa registrar, na nagbibigay ng asignatura at guro sa bawat seksyon.',
+  ],
   caption: ['Years, sections and subjects', 'Mga taon, seksyon at asignatura'],
 
   years: ['School years', 'Mga taong panuruan'],

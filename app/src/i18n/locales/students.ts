@@ -2,6 +2,7 @@ import type { Phrases } from '@talaan/core/common/phrases';
 
 export const students = {
   title: ['Students', 'Mga Mag-aaral'],
+  find: ['Find a student', 'Maghanap ng mag-aaral'],
   caption: ['Details, guardians and enrollment', 'Mga detalye, tagapag-alaga at enrollment'],
   student: ['Student', 'Mag-aaral'],
   count_one: ['{{count}} student', '{{count}} mag-aaral'],

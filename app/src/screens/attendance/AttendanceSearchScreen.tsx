@@ -9,7 +9,7 @@ export function AttendanceSearchScreen() {
   return (
     <FindStudentScreen
       title={t('attendance.title')}
-      subtitle={t('grades.findStudent')}
+      subtitle={t('students.find')}
       onOpen={(studentId) => navigation.navigate('StudentAttendance', { studentId })}
     />
   );

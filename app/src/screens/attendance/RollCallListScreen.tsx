@@ -75,7 +75,7 @@ export function RollCallListScreen() {
         when: ({ sections }) => sections.length === 0,
         icon: 'calendar-check',
         title: t('attendance.noSections'),
-        hint: t('grades.noClassesHint'),
+        hint: t('school.askRegistrar'),
       }}
       top={
         <Toolbar
@@ -88,7 +88,7 @@ export function RollCallListScreen() {
           <Button
             kind="plain"
             icon="search"
-            label={t('grades.findStudent')}
+            label={t('students.find')}
             onPress={() => navigation.navigate('AttendanceSearch')}
           />
         </Toolbar>

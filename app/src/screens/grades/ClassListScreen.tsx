@@ -43,7 +43,7 @@ function ClassesByQuarter({ classes, scheme }: { classes: ClassProgress[]; schem
         actions={[
           {
             icon: 'search',
-            label: t('grades.findStudent'),
+            label: t('students.find'),
             onPress: () => navigation.navigate('GradeSearch'),
           },
         ]}
@@ -89,7 +89,7 @@ export function ClassListScreen() {
       title={t('grades.title')}
       yearPicker
       read={useRead(gradesApi.progress, { yearId })}
-      empty={{ icon: 'chalkboard-teacher', title: t('grades.noClasses'), hint: t('grades.noClassesHint') }}
+      empty={{ icon: 'chalkboard-teacher', title: t('grades.noClasses'), hint: t('school.askRegistrar') }}
     >
       {(classes) => classes[0] && <ClassesByQuarter key={yearId} classes={classes} scheme={classes[0]} />}
     </Screen>

@@ -9,7 +9,7 @@ export function GradeSearchScreen() {
   return (
     <FindStudentScreen
       title={t('grades.title')}
-      subtitle={t('grades.findStudent')}
+      subtitle={t('students.find')}
       onOpen={(studentId) => navigation.navigate('StudentGrades', { studentId })}
     />
   );

@@ -30,7 +30,7 @@ export function StudentGradesScreen({ studentId }: { studentId: string }) {
       yearPicker
 
       read={useRead(gradesApi.ofStudent, { studentId, yearId: useYear().yearId })}
-      empty={{ icon: 'graduation-cap', title: t('grades.noClasses'), hint: t('grades.noClassesHint') }}
+      empty={{ icon: 'graduation-cap', title: t('grades.noClasses'), hint: t('school.askRegistrar') }}
     >
       {(classes) => (
         <>

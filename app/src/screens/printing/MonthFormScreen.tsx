@@ -36,7 +36,7 @@ export function MonthFormScreen() {
       title={t('printing.monthForm')}
       yearPicker
       read={mapRead(read, ({ sections }) => sections)}
-      empty={{ icon: 'calendar-check', title: t('attendance.noSections'), hint: t('grades.noClassesHint') }}
+      empty={{ icon: 'calendar-check', title: t('attendance.noSections'), hint: t('school.askRegistrar') }}
       top={
         <Row>
           <Select
