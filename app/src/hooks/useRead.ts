@@ -1,7 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { may } from '@talaan/core/accounts/permissions';
 import type { Endpoint, ReplyOf, Sent } from '@talaan/core/api/endpoint';
+import { useCallback } from 'react';
 
 import { ApiError, isRefusal, type Failure } from '../api/api';
 import { readOptions } from '../api/queries';
@@ -26,17 +27,30 @@ export function useRead<E extends Endpoint>(
 ): Read<ReplyOf<E>> {
   const { roles } = useMe();
   const allowed = endpoint.needs === 'nothing' || may(roles, endpoint.needs);
-  const { data, error, isFetching, dataUpdatedAt } = useQuery({
+  const wanted = enabled && allowed;
+  const navigation = useNavigation();
+  const query = useQuery({
     ...readOptions(useSession(), endpoint, sent),
-    enabled: enabled && allowed,
-    subscribed: useIsFocused(),
+    // With useIsFocused, each move would redraw both the screen that is left and the one that opens.
+    enabled: () => wanted && navigation.isFocused(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
+  const { data, error, refetch } = query;
+  useFocusEffect(
+    useCallback(() => {
+      if (wanted) void refetch({ cancelRefetch: false });
+    }, [wanted, refetch]),
+  );
   return {
     data: allowed && !isRefusal(error) ? data?.reply : undefined,
     failure: error,
-    loading: isFetching,
-    updatedAt: dataUpdatedAt,
+    // These change with every request, and a query redraws a screen only for what it has read.
+    get loading() {
+      return query.isFetching;
+    },
+    get updatedAt() {
+      return query.dataUpdatedAt;
+    },
   };
 }
 

@@ -1,11 +1,5 @@
-import type { ReactNode } from 'react';
-
-export interface FocusScopeProps {
-  /** Whether this is the screen in view. */
-  active: boolean;
-  children: ReactNode;
-}
+import type { PropsWithChildren } from 'react';
 
 // A phone moves its screen reader's focus itself.
-export const FocusScope = ({ children }: FocusScopeProps) => children;
+export const FocusScope = ({ children }: PropsWithChildren) => children;
 export function useFocusReturn(): void {}

@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
 
-import type { FocusScopeProps } from './focus';
 import { hasMouse } from './page';
 
 /** Keeps the focus out of a covered screen. On opening it goes to the title, and on coming back to where it was. */
-export function FocusScope({ active, children }: FocusScopeProps) {
+export function FocusScope({ children }: PropsWithChildren) {
+  const active = useIsFocused();
   const scope = useRef<HTMLDivElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
 

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
@@ -77,7 +76,7 @@ export function Screen<Data>(props: ScreenProps<Data>) {
   }
 
   return (
-    <FocusScope active={useIsFocused()}>
+    <FocusScope>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.page, verticalPanOnly, { paddingLeft: insets.left, paddingRight: insets.right }]}
