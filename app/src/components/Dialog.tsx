@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DialogLayer, type DialogLayerProps } from '../platform/DialogLayer';
 import { useFocusReturn } from '../platform/focus';
 import { radius, spacing } from '../theme/tokens';
 import { themedStyles, useIsWide } from '../theme/useTheme';
@@ -10,7 +11,7 @@ import { Card } from './Card';
 import { Row } from './Row';
 import { Text } from './Text';
 
-interface Props {
+interface Props extends Pick<DialogLayerProps, 'topmost'> {
   title: string;
   /** Escape, or Android's Back. */
   onClose: () => void;
@@ -20,20 +21,14 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Dialog({ title, onClose, actions, sheet, children }: Props) {
+export function Dialog({ title, onClose, actions, sheet, topmost, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const atBottom = !useIsWide() && sheet;
   useFocusReturn();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <DialogLayer topmost={topmost} aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           contentContainerStyle={atBottom ? styles.bottom : styles.centre}
@@ -58,7 +53,7 @@ export function Dialog({ title, onClose, actions, sheet, children }: Props) {
           )}
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </DialogLayer>
   );
 }
 

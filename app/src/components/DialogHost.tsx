@@ -14,6 +14,7 @@ export function DialogHost() {
   const { title, message, body, confirmLabel, cancelLabel = t('common.cancel'), danger } = open;
   return (
     <Dialog
+      topmost
       title={title}
       onClose={() => cancelLabel && closeDialog(false)}
       actions={

@@ -38,18 +38,24 @@ export function Select<Value extends string>({
   const theme = useTheme();
   const styles = useStyles();
   const input = useInputStyles();
-  const [wheelOpen, setWheelOpen] = useState(false);
-  const closeWheel = () => setWheelOpen(false);
+  // A wheel rests on other options on its way, so it chooses only on Done.
+  const [turnedTo, setTurnedTo] = useState<Value>();
+  const closeWheel = () => setTurnedTo(undefined);
   const isWheel = Platform.OS === 'ios';
   const shown = options.find((option) => option.value === value)?.label;
+
+  function choose(chosen: Value) {
+    closeWheel();
+    if (chosen !== value) onChange(chosen);
+  }
 
   const picker = (
     <Picker
       aria-label={label}
       accessibilityLabel={label}
       enabled={!disabled}
-      selectedValue={value}
-      onValueChange={(chosen) => onChange(chosen)}
+      selectedValue={turnedTo ?? value}
+      onValueChange={(chosen) => (isWheel ? setTurnedTo(chosen) : choose(chosen))}
       style={!isWheel && styles.cover}
       itemStyle={{ color: theme.text }}
     >
@@ -79,17 +85,17 @@ export function Select<Value extends string>({
         <Touchable
           aria-label={`${label}, ${shown}`}
           disabled={disabled}
-          onPress={() => setWheelOpen(true)}
+          onPress={() => setTurnedTo(shown === undefined ? options[0]?.value : value)}
           style={styles.wheelButton}
         />
       ) : (
         picker
       )}
-      {wheelOpen && (
+      {turnedTo !== undefined && (
         <Dialog
           title={label}
           onClose={closeWheel}
-          actions={<Button label={t('common.done')} onPress={closeWheel} />}
+          actions={<Button label={t('common.done')} onPress={() => choose(turnedTo)} />}
         >
           {picker}
         </Dialog>
@@ -116,7 +122,8 @@ const useStyles = themedStyles((theme) => ({
     left: 0,
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view that is wholly transparent.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
     fontSize: 16,
     color: theme.text,
     backgroundColor: theme.card,
