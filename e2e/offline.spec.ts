@@ -1,7 +1,5 @@
 import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
-import { connect, createServer as createRelay } from 'node:net';
-import { pipeline } from 'node:stream';
 import { text } from 'node:stream/consumers';
 
 import { accountsApi } from '@talaan/core/accounts/api';
@@ -9,6 +7,7 @@ import { announcementsApi } from '@talaan/core/announcements/api';
 
 import { DEMO_PASSWORD, seedSchool } from '../dev/demo/school';
 import { signedInClient } from '../dev/server/apiClient';
+import { startByteMeter } from '../dev/server/byteMeter';
 import {
   openModule,
   openTab,
@@ -32,19 +31,6 @@ const storedFiles = (page) =>
     return stores.flat().map(({ url }) => url);
   });
 
-/** Counts every byte that the server sends, to the page and to its service worker. */
-async function startMeter(origin) {
-  const sockets = [];
-  const relay = createRelay((browser) => {
-    const server = connect(new URL(origin).port, '127.0.0.1');
-    sockets.push(server);
-    pipeline(browser, server, browser, () => {});
-  });
-  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
-  const bytes = () => sockets.reduce((sum, { bytesRead }) => sum + bytesRead, 0);
-  return { baseURL: `http://127.0.0.1:${relay.address().port}`, bytes };
-}
-
 test('after a first visit within 650 KB, the app starts with no signal and every student screen reads', async ({
   talaan,
   open,
@@ -64,7 +50,7 @@ test('after a first visit within 650 KB, the app starts with no signal and every
     login: '2023-00417',
     password: DEMO_PASSWORD,
   });
-  const { baseURL, bytes } = await startMeter(talaan.origin);
+  const { baseURL, bytes } = await startByteMeter(talaan.origin);
   const page = await open(student, { ...phone, baseURL });
   await untilStored(page);
   for (const path of [
