@@ -53,7 +53,6 @@ export const imports = {
     'Up to {{rows, number}} rows and {{size}} MB ({{unpacked}} MB unpacked).',
     'Hanggang {{rows, number}} row at {{size}} MB ({{unpacked}} MB kapag binuksan).',
   ],
-  noYear: ['Add a school year first.', 'Magdagdag muna ng taong panuruan.'],
   reading: ['Reading the file…', 'Binabasa ang file…'],
 
   notSavedYet_one: ['{{count, number}} row, not saved yet', '{{count, number}} row, hindi pa naka-save'],

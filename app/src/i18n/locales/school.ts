@@ -11,6 +11,11 @@ export const school = {
   years: ['School years', 'Mga taong panuruan'],
   yearsCaption: ['Dates, grading and the active year', 'Mga petsa, pagmamarka at aktibong taon'],
   addYear: ['Add school year', 'Magdagdag ng taon'],
+  addYearFirst: ['Add a school year first.', 'Magdagdag muna ng taong panuruan.'],
+  askForYear: [
+    'There is no school year yet. Ask the registrar or an admin to add one.',
+    'Wala pang taong panuruan. Magpadagdag nito sa registrar o admin.',
+  ],
   noYears: ['No school years yet', 'Wala pang taong panuruan'],
   noYearsHint: [
     'Sections, enrollments and grades all belong to one.',

@@ -9,6 +9,7 @@ import { DayPicker } from '../../components/calendar/DayPicker';
 import { ListCard } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
 import { Chip } from '../../components/Chip';
+import { NoYearNotice } from '../../components/frame/NoYearNotice';
 import { Screen } from '../../components/frame/Screen';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -78,20 +79,23 @@ export function RollCallListScreen() {
         hint: t('school.askRegistrar'),
       }}
       top={
-        <Toolbar
-          actions={links.map(({ route, icon, label }) => ({
-            icon,
-            label: t(label),
-            onPress: () => navigation.navigate(route),
-          }))}
-        >
-          <Button
-            kind="plain"
-            icon="search"
-            label={t('students.find')}
-            onPress={() => navigation.navigate('AttendanceSearch')}
-          />
-        </Toolbar>
+        <>
+          <NoYearNotice />
+          <Toolbar
+            actions={links.map(({ route, icon, label }) => ({
+              icon,
+              label: t(label),
+              onPress: () => navigation.navigate(route),
+            }))}
+          >
+            <Button
+              kind="plain"
+              icon="search"
+              label={t('students.find')}
+              onPress={() => navigation.navigate('AttendanceSearch')}
+            />
+          </Toolbar>
+        </>
       }
     >
       {(day) => <SectionRolls {...day} />}

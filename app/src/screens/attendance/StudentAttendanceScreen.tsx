@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { reachOf } from '@talaan/core/accounts/permissions';
 import { useTranslation } from 'react-i18next';
 
-import { StudentScreen } from '../../components/editor/StudentScreen';
-import { useMay } from '../../hooks/useSession';
+import { StudentScreen, useStudentIdentity } from '../../components/editor/StudentScreen';
+import { NoYearNotice } from '../../components/frame/NoYearNotice';
+import { useCoveredSection } from '../../hooks/useCoveredSections';
+import { useMe } from '../../hooks/useSession';
 import { useYear } from '../../hooks/useYear';
 import { AttendanceYear } from './calendar/AttendanceYear';
 import { useAttendanceYear } from './calendar/useAttendanceYear';
@@ -11,12 +14,20 @@ export function StudentAttendanceScreen({ studentId }: { studentId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { yearId } = useYear();
-  const edit = useMay('attendance.write')
-    ? (date?: string) => navigation.navigate('AttendanceForm', { studentId, date })
-    : undefined;
+  const marksAll = reachOf(useMe().roles, 'attendance.write') === 'school';
+  const ownSection = useCoveredSection('attendance.write', useStudentIdentity(studentId)?.placement);
+  const edit =
+    marksAll || ownSection
+      ? (date?: string) => navigation.navigate('AttendanceForm', { studentId, date })
+      : undefined;
   const add = edit && { icon: 'plus', label: t('attendance.markDay'), onPress: () => edit() };
   return (
-    <StudentScreen studentId={studentId} mainAction={add} {...useAttendanceYear(studentId)}>
+    <StudentScreen
+      studentId={studentId}
+      top={<NoYearNotice />}
+      mainAction={!!yearId && add}
+      {...useAttendanceYear(studentId)}
+    >
       {(packed) => <AttendanceYear key={yearId} packed={packed} onEdit={edit} />}
     </StudentScreen>
   );

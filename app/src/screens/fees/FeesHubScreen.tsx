@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { StudentResults, StudentSearchBox, useStudentSearch } from '../../components/editor/StudentSearch';
+import { NoYearNotice } from '../../components/frame/NoYearNotice';
 import { Screen } from '../../components/frame/Screen';
 import { Tile, TileGrid } from '../../components/Tile';
 import { useMay } from '../../hooks/useSession';
@@ -35,7 +36,12 @@ export function FeesHubScreen() {
       subtitle={t('fees.caption')}
       yearPicker
       read={search.isFiltered ? search.read : undefined}
-      top={<StudentSearchBox search={search} autoFocus={hasMouse} />}
+      top={
+        <>
+          <NoYearNotice />
+          <StudentSearchBox search={search} autoFocus={hasMouse} />
+        </>
+      }
       page={search.turns}
     >
       {search.isFiltered ? (

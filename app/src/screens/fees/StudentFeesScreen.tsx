@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { RecordList } from '../../components/editor/RecordList';
 import { StudentScreen } from '../../components/editor/StudentScreen';
+import { NoYearNotice } from '../../components/frame/NoYearNotice';
 import { Row } from '../../components/Row';
 import { useMay } from '../../hooks/useSession';
 import { useYear } from '../../hooks/useYear';
@@ -43,7 +44,12 @@ export function StudentFeesScreen({ studentId }: { studentId: string }) {
   }
 
   return (
-    <StudentScreen studentId={studentId} yearPicker read={useFeeAccount({ studentId })}>
+    <StudentScreen
+      studentId={studentId}
+      top={<NoYearNotice />}
+      yearPicker
+      read={useFeeAccount({ studentId })}
+    >
       {(account) => (
         <>
           <OtherYears glance={account} />

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
 import { Chip } from '../../components/Chip';
+import { NoYearNotice } from '../../components/frame/NoYearNotice';
 import { Screen } from '../../components/frame/Screen';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -87,6 +88,7 @@ export function ClassListScreen() {
   return (
     <Screen
       title={t('grades.title')}
+      top={<NoYearNotice />}
       yearPicker
       read={useRead(gradesApi.progress, { yearId })}
       empty={{ icon: 'chalkboard-teacher', title: t('grades.noClasses'), hint: t('school.askRegistrar') }}

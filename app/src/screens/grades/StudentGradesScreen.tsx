@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { ListCard } from '../../components/Card';
 import { StudentScreen } from '../../components/editor/StudentScreen';
+import { NoYearNotice } from '../../components/frame/NoYearNotice';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
@@ -27,6 +28,7 @@ export function StudentGradesScreen({ studentId }: { studentId: string }) {
   return (
     <StudentScreen
       studentId={studentId}
+      top={<NoYearNotice />}
       yearPicker
 
       read={useRead(gradesApi.ofStudent, { studentId, yearId: useYear().yearId })}

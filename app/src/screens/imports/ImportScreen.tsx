@@ -9,11 +9,11 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { DownloadButton } from '../../components/DownloadButton';
 import { EmptyState } from '../../components/EmptyState';
+import { NoYearNotice } from '../../components/frame/NoYearNotice';
 import { Screen } from '../../components/frame/Screen';
 import { IconSquare } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Spinner } from '../../components/Spinner';
-import { useYear } from '../../hooks/useYear';
 import { replaceWith } from '../../navigation/routes';
 import { ConfirmBar } from './ConfirmBar';
 import { ImportPreview } from './ImportPreview';
@@ -69,21 +69,9 @@ function Imported({ preview, children }: { preview: Preview; children: ReactNode
 
 function ImportScreen({ kind, nextStep }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { year } = useYear();
   const state = useImport(kind);
   const { preview, imported, fileName } = state;
   const isOfYear = kind !== 'staff';
-
-  const noYear = isOfYear && !year && (
-    <Banner
-      tone="warning"
-      message={t('imports.noYear')}
-      trailing={
-        <Button kind="plain" label={t('common.add')} onPress={() => navigation.navigate('YearForm', {})} />
-      }
-    />
-  );
 
   function content() {
     if (preview) return <ImportPreview state={state} preview={preview} />;
@@ -107,8 +95,8 @@ function ImportScreen({ kind, nextStep }: Props) {
     <Screen
       title={t('imports.import')}
       subtitle={t(`imports.${kind}`)}
+      top={isOfYear && <NoYearNotice />}
       yearPicker={isOfYear && state.savedRows === undefined}
-      top={noYear}
       footer={preview && <ConfirmBar state={state} preview={preview} />}
     >
       {content()}

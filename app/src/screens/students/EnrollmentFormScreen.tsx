@@ -13,6 +13,7 @@ import { useSectionOptions } from '../../components/editor/FindStudentScreen';
 import { RecordScreen } from '../../components/editor/RecordScreen';
 import { Field, useField, useFieldValue } from '../../components/form/Field';
 import { ChoiceField, DateField, SelectField } from '../../components/form/pickedFields';
+import { NoYearNotice } from '../../components/frame/NoYearNotice';
 import { IconSquare } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Select } from '../../components/Select';
@@ -38,6 +39,7 @@ function EnrollmentFields({ stored }: { stored: Enrollment | undefined }) {
 
   return (
     <>
+      <NoYearNotice />
       <Field label={t('common.schoolYear')}>
         <Select
           label={t('common.schoolYear')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
+import { NoYearNotice } from '../../../components/frame/NoYearNotice';
 import { Screen } from '../../../components/frame/Screen';
 import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../hooks/useFormat';
@@ -18,6 +19,7 @@ export function ClinicSectionsScreen() {
     <Screen
       title={t('health.bySection')}
       subtitle={t('health.bySectionCaption')}
+      top={<NoYearNotice />}
       yearPicker
       read={useRead(healthApi.sections, { yearId: useYear().yearId })}
       empty={{ icon: 'users', title: t('health.noSections'), hint: t('students.noneHint') }}
