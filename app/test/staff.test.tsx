@@ -13,6 +13,8 @@ import { fixtureId } from '../../dev/fixtures/fixture';
 import { localPush } from '../../dev/fixtures/localPush';
 import { studentId, thisYear } from '../../dev/fixtures/student';
 import * as inputs from '../src/components/Input';
+// Compiled now, and not within the first test's time.
+import '../src/navigation/StaffStack';
 import { pickDate, press, select, sentTo } from './actions';
 import { memoryStorage, startApp } from './renderApp';
 
