@@ -39,6 +39,10 @@
       h1:focus {
         outline: none;
       }
+      button:focus-visible,
+      [aria-checked]:focus-visible {
+        outline-offset: 2px;
+      }
       main:focus-visible {
         outline-offset: -2px;
       }

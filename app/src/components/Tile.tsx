@@ -8,6 +8,7 @@ import { IconSquare } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { longestWord } from './Words';
 
 interface Props {
   icon: string;
@@ -20,13 +21,12 @@ interface Props {
 }
 
 /** How wide a bold digit is, for its font size. */
-const DIGIT_WIDTH = 0.66;
+const DIGIT_WIDTH = 0.7;
 
 /** Shrinks on a narrow phone, since an amount that breaks in two reads as another. */
 function Figure({ value }: { value: string }) {
   const [room, setRoom] = useState(0);
-  const longest = Math.max(...value.split(' ').map((word) => word.length));
-  const fitting = room / (longest * DIGIT_WIDTH * useWindowDimensions().fontScale);
+  const fitting = room / (longestWord(value) * DIGIT_WIDTH * useWindowDimensions().fontScale);
   return (
     <Text
       variant="figure"
@@ -40,15 +40,24 @@ function Figure({ value }: { value: string }) {
 
 export function Tile({ icon, tone, title, value, caption, onPress }: Props) {
   // All of a grid's titles go under their icons together, before the longest must.
-  const stacked = useWindowDimensions().width < 360;
+  const stacked = useWindowDimensions().width < 375;
   return (
-    <Touchable onPress={onPress} style={[useCardStyles().card, styles.tile, !!value && styles.withValue]}>
+    <Touchable
+      onPress={onPress}
+      style={[useCardStyles().card, styles.tile, stacked && styles.narrow, !!value && styles.withValue]}
+    >
       <Row style={stacked && styles.stacked}>
         <IconSquare name={icon} tone={tone} />
         {!!value && <Text variant="strong">{title}</Text>}
       </Row>
       <View style={styles.words}>
-        {value ? <Figure value={value} /> : <Text variant="strong">{title}</Text>}
+        {value ? (
+          <Figure value={value} />
+        ) : (
+          <Text variant="strong" style={stacked && styles.narrowTitle}>
+            {title}
+          </Text>
+        )}
         <Text variant="caption">{caption}</Text>
       </View>
     </Touchable>
@@ -73,6 +82,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.md / 2 },
   slot: { padding: spacing.md / 2 },
   tile: { flexGrow: 1 },
+  narrow: { padding: spacing.md },
+  narrowTitle: { fontSize: 14 },
   stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
   withValue: { justifyContent: 'space-between' },
   words: { gap: 2 },

@@ -57,9 +57,9 @@ function ActionMenu({ actions }: { actions: Action[] }) {
 export function Toolbar({ actions, children }: { actions: Action[]; children?: ReactNode }) {
   const folded = !useIsWide() && actions.length > 1;
   return (
-    <Row align="spread" style={folded && styles.oneLine}>
+    <Row align="spread" style={folded ? styles.oneLine : styles.close}>
       <Row style={styles.filters}>{children}</Row>
-      <Row style={styles.actions}>
+      <Row style={styles.close}>
         {folded ? (
           <ActionMenu actions={actions} />
         ) : (
@@ -73,5 +73,5 @@ export function Toolbar({ actions, children }: { actions: Action[]; children?: R
 const styles = StyleSheet.create({
   oneLine: { flexWrap: 'nowrap' },
   filters: { flexShrink: 1 },
-  actions: { rowGap: 0 },
+  close: { rowGap: 0 },
 });

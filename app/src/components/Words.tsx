@@ -1,5 +1,8 @@
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
+/** How many letters of a text must fit on one line. */
+export const longestWord = (text: string) => Math.max(...text.split(' ').map((word) => word.length));
+
 interface Props extends ViewProps {
   /** The least width that they need at the normal size of text. */
   room: number;

@@ -9,7 +9,7 @@ import { Gradient } from '../Gradient';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { Words } from '../Words';
+import { longestWord, Words } from '../Words';
 
 /** The header doesn't scroll away, so a title with more letters than this is set smaller. */
 const LONG_TITLE = 28;
@@ -29,7 +29,6 @@ export function Header({ title, subtitle, leading, column, children }: Props) {
   const { key } = useRoute();
   const isPushed = useNavigationState(({ type, routes }) => type === 'stack' && routes[0]?.key !== key);
   const isLong = title.length > LONG_TITLE;
-  const longestWord = Math.max(...title.split(' ').map((word) => word.length));
 
   return (
     <Gradient role="banner" style={{ paddingTop: useSafeAreaInsets().top }}>
@@ -45,7 +44,7 @@ export function Header({ title, subtitle, leading, column, children }: Props) {
           leading
         )}
         <Row style={styles.rest}>
-          <Words room={isLong ? 200 : Math.max(110, longestWord * LETTER_WIDTH)}>
+          <Words room={isLong ? 200 : Math.max(128, longestWord(title) * LETTER_WIDTH)}>
             <Text
               variant={isLong ? 'heading' : 'title'}
               tone="onFill"

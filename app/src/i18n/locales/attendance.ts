@@ -92,7 +92,7 @@ export const attendance = {
 
   noClassDays: ['No-class days', 'Mga araw na walang pasok'],
   noClassDay: ['No-class day', 'Araw na walang pasok'],
-  addNoClassDay: ['Add a no-class day', 'Magdagdag ng araw na walang pasok'],
+  addNoClassDay: ['Add a no-class day', 'Magdagdag ng araw'],
   noNoClassDays: [
     'No holidays or suspensions for this school year yet',
     'Wala pang holiday o suspensiyon sa taong panuruang ito',

@@ -10,7 +10,7 @@ import { Input } from '../../../components/Input';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { Words } from '../../../components/Words';
+import { longestWord, Words } from '../../../components/Words';
 import { radius, spacing, TOUCH_TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { letterOf, markChip, statusLooks } from '../looks';
@@ -51,7 +51,7 @@ export const RollLine = memo(function RollLine(props: Props) {
   return (
     <View style={styles.line}>
       <Row align="end">
-        <Words room={110}>
+        <Words room={Math.max(100, longestWord(name) * 8.5)}>
           <Text variant="strong">{name}</Text>
           {time && (
             <Text variant="caption">

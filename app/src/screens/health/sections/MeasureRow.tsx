@@ -10,7 +10,7 @@ import { useNumberField } from '../../../components/form/useNumberField';
 import { Row } from '../../../components/Row';
 import { useTableStyles } from '../../../components/tableStyles';
 import { Text } from '../../../components/Text';
-import { Words } from '../../../components/Words';
+import { longestWord, Words } from '../../../components/Words';
 import { dotted, useFormat } from '../../../hooks/useFormat';
 import { CellInput } from '../../../platform/CellInput';
 import { categoryChip, formatBmi } from '../words';
@@ -47,7 +47,7 @@ export function MeasureRow({ student, date, inputs, onPaste, onMove }: Props) {
 
   return (
     <View role="row" style={[styles.row, narrow.row]}>
-      <Words role="rowheader" room={110}>
+      <Words role="rowheader" room={Math.max(110, longestWord(listName(student)) * 8.5)}>
         <Text variant="strong">{listName(student)}</Text>
         {bmi && (
           <Text variant="caption">
