@@ -1,3 +1,5 @@
+import { sectionsApi } from '@talaan/core/school/api';
+
 import { emptySchool } from '../server/test/support/school';
 import { button, fill, openModule, openStudent, press, shown } from './support/actions';
 import { expect, test } from './support/test';
@@ -24,4 +26,23 @@ test('in a school with no year, the cashier is told whom to ask', async ({ talaa
   await expect(
     shown(page, 'There is no school year yet. Ask the registrar or an admin to add one.'),
   ).toBeVisible();
+});
+
+test('one of many sections is found by typing, with the keyboard alone', async ({ school, open }) => {
+  await Promise.all(
+    Array.from({ length: 45 }, (_, index) =>
+      school.admin.call(sectionsApi.create, {
+        yearId: school.year.id,
+        gradeLevel: 'Grade 7',
+        name: `Room ${index}`,
+      }),
+    ),
+  );
+  const page = await open(school.registrar);
+  await openModule(page, 'Students');
+  await button(page, 'Section, All sections').press('Enter');
+  await expect(page.getByRole('searchbox', { name: 'Type to find' })).toBeFocused();
+  await page.keyboard.type('molave\n');
+  await expect(page.getByRole('listitem')).toHaveText([/Ocampo, Rey/]);
+  await expect(button(page, 'Section, Grade 9, Molave')).toBeFocused();
 });

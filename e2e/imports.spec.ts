@@ -6,7 +6,7 @@ import { yearsApi } from '@talaan/core/school/api';
 import { rosterRows, workbookOf } from '../dev/demo/rosterFile';
 import { pagesOf } from '../server/test/support/files';
 import { emptySchool } from '../server/test/support/school';
-import { button, confirm, fill, openModule, press, shown } from './support/actions';
+import { button, confirm, openModule, press, shown } from './support/actions';
 import { expect, phone, test } from './support/test';
 
 async function choose(page, label, name, buffer) {
@@ -51,7 +51,8 @@ test('an empty school goes from a file of 2,000 to a student who signs in with a
 
   await press(admin, 'Issue sign-in slips');
   await expect(button(admin, 'Issue 2,000 passwords')).toBeVisible();
-  await fill(admin, { For: 'Grade 7, Section 1' });
+  await press(admin, /^For, /);
+  await confirm(admin, 'Grade 7, Section 1');
   await press(admin, 'Issue 40 passwords');
   await expect(shown(admin, '40 passwords issued')).toBeVisible();
   await press(admin, 'Back');

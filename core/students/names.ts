@@ -31,6 +31,10 @@ export function foldedWords(text: string): string[] {
     .filter(Boolean);
 }
 
+export function hasEveryWord(text: string, search: string): boolean {
+  return foldedWords(search).every((word) => fold(text).includes(word));
+}
+
 /** What a search looks through. It starts with the surname, so lists sort by it too. */
 export function searchTextOf(student: PersonName & { studentNo: string; lrn: string | null }): string {
   const { lastName, firstName, middleName, suffix, studentNo, lrn } = student;

@@ -10,8 +10,11 @@ import type { Option } from './Choices';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
 import { useInputStyles } from './Input';
+import { OptionFinder } from './OptionFinder';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const LONGEST_TO_SCROLL = 40;
 
 interface Props<Value> {
   label: string;
@@ -24,7 +27,7 @@ interface Props<Value> {
   disabled?: boolean;
 }
 
-/** The system's own picker, behind a box in the app's style. */
+/** The system's own picker, behind a box in the app's style. A long list is searched instead. */
 export function Select<Value extends string>({
   label,
   options,
@@ -42,7 +45,14 @@ export function Select<Value extends string>({
   const [turnedTo, setTurnedTo] = useState<Value>();
   const closeWheel = () => setTurnedTo(undefined);
   const isWheel = Platform.OS === 'ios';
+  const isLong = options.length > LONGEST_TO_SCROLL;
+  const [finding, setFinding] = useState(false);
   const shown = options.find((option) => option.value === value)?.label;
+
+  function open() {
+    if (isLong) setFinding(true);
+    else setTurnedTo(shown === undefined ? options[0]?.value : value);
+  }
 
   function choose(chosen: Value) {
     closeWheel();
@@ -81,15 +91,24 @@ export function Select<Value extends string>({
         {shown}
       </Text>
       <Icon name="chevron-down" tone={pill} size={12} />
-      {isWheel ? (
+      {isWheel || isLong ? (
         <Touchable
           aria-label={`${label}, ${shown}`}
           disabled={disabled}
-          onPress={() => setTurnedTo(shown === undefined ? options[0]?.value : value)}
-          style={styles.wheelButton}
+          onPress={open}
+          style={styles.opener}
         />
       ) : (
         picker
+      )}
+      {finding && (
+        <OptionFinder
+          label={label}
+          options={options}
+          value={value}
+          onChange={choose}
+          onClose={() => setFinding(false)}
+        />
       )}
       {turnedTo !== undefined && (
         <Dialog
@@ -115,7 +134,7 @@ const useStyles = themedStyles((theme) => ({
   pill: { minHeight: TOUCH_TARGET, paddingHorizontal: spacing.md + 2, borderRadius: radius.pill },
   value: { flexShrink: 1, fontSize: 16 },
   pillValue: { fontSize: 13, fontWeight: '700' },
-  wheelButton: { position: 'absolute', inset: 0 },
+  opener: { position: 'absolute', inset: 0 },
   cover: {
     position: 'absolute',
     top: 0,

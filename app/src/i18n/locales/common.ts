@@ -28,6 +28,7 @@ export const common = {
   name: ['Name', 'Pangalan'],
   next: ['Next', 'Susunod'],
   no: ['No', 'Hindi'],
+  noMatch: ['Nothing matches', 'Walang tumugma'],
   offlineBar: ['Offline — last updated {{time}}', 'Offline — huling na-update {{time}}'],
   offlineEdit: [
     'No connection. Changes need one, so try again when you are back online.',
@@ -56,5 +57,7 @@ export const common = {
   show: ['Show what is typed', 'Ipakita ang na-type'],
   status: ['Status', 'Katayuan'],
   theirValue: ['Now saved: {{value}}', 'Naka-save ngayon: {{value}}'],
+  typeForMore: ['Type to find the others.', 'Mag-type para mahanap ang iba pa.'],
+  typeToFind: ['Type to find', 'Mag-type para maghanap'],
   yes: ['Yes', 'Oo'],
 } satisfies Phrases;

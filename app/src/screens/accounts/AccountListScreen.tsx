@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { accountsApi } from '@talaan/core/accounts/api';
-import { fold, foldedWords } from '@talaan/core/students/names';
+import { hasEveryWord } from '@talaan/core/students/names';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,9 +22,7 @@ export function AccountListScreen() {
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const matching = mapRead(useRead(accountsApi.list, {}), (accounts) =>
-    accounts.filter(({ name, login, roles }) =>
-      foldedWords(search).every((word) => fold(name + login + roleNames(roles)).includes(word)),
-    ),
+    accounts.filter(({ name, login, roles }) => hasEveryWord(name + login + roleNames(roles), search)),
   );
 
   const top = (
