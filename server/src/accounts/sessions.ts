@@ -47,25 +47,23 @@ export async function startSession(db: Db, userId: string, idleSeconds: number, 
 
 export const sessionEnd = sql<string>`last_seen_at + idle_seconds * interval '1 second'`;
 
-const findCaller = prepared<{ tokenHash: string; now: string; attended: boolean }>()((db, arg) =>
+const noteActivity = prepared<{ tokenHash: string; now: string }>()((db, arg) =>
   db
-    // Noting activity once a minute keeps most reads from writing.
-    .with('seen', (query) =>
-      query
-        .updateTable('sessions')
-        .set({ lastSeenAt: arg('now') })
-        .where(arg('attended'))
-        .where('tokenHash', '=', arg('tokenHash'))
-        .where(sessionEnd, '>', arg('now'))
-        .where(sql<string>`last_seen_at + interval '1 minute'`, '<', arg('now'))
-        // The read needn't wait for this note to reach the disk.
-        .returning(sql`set_config('synchronous_commit', 'off', true)`.as('unhurried')),
-    )
+    .updateTable('sessions')
+    .set({ lastSeenAt: arg('now') })
+    .where('tokenHash', '=', arg('tokenHash'))
+    // The request needn't wait for this note to reach the disk.
+    .returning(sql`set_config('synchronous_commit', 'off', true)`.as('unhurried')),
+);
+
+const findCaller = prepared<{ tokenHash: string; now: string }>()((db, arg) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .innerJoin('credentials', 'credentials.userId', 'users.id')
     .innerJoin('schools', 'schools.id', 'sessions.schoolId')
     .select(['users.id', 'users.name', 'roles', 'studentId', 'issuedAt', 'firstUsedAt', 'timeZone'])
+    .select(sql<boolean>`last_seen_at + interval '1 minute' < ${arg('now')}`.as('wasAway'))
     .select((eb) =>
       eb
         .selectFrom('schoolYears')
@@ -78,8 +76,20 @@ const findCaller = prepared<{ tokenHash: string; now: string; attended: boolean 
     .where(sql<boolean>`users.active and schools.partner`),
 );
 
-export async function authenticate(db: Db, token: Token, now: Date, attended = true): Promise<Caller> {
-  const [found] = await findCaller(db, { tokenHash: token.tokenHash, now: now.toISOString(), attended });
+/** Runs `work` for the token's owner. Their activity is noted once a minute, in the round trip of its first query. */
+export async function withCaller<Result>(
+  db: Db,
+  token: Token,
+  { now, attended = true }: { now: Date; attended?: boolean },
+  work: (caller: Caller) => Promise<Result>,
+): Promise<Result> {
+  const session = { tokenHash: token.tokenHash, now: now.toISOString() };
+  const [found] = await findCaller(db, session);
   if (!found) throw new Refusal(401, 'signedOut');
-  return Object.assign(found, token, { passwordState: passwordState(found, now) });
+  const caller = Object.assign(found, token, { passwordState: passwordState(found, now) });
+  const [, result] = await Promise.all([
+    attended && found.wasAway && noteActivity(db, session),
+    work(caller),
+  ]);
+  return result;
 }

@@ -17,7 +17,7 @@ function recordsOf(studentId: Expression<string>, yearId: Expression<string | nu
     ${list(sql`
       select p.id, receipt_no as "receiptNo", paid_on as "paidOn", method,
         s.invoice_id as "invoiceId", s.amount, p.amount as "receiptTotal"
-      from payment_shares s join payments p on (p.id, p.student_id) = (s.payment_id, s.student_id)
+      from payment_shares s join payments p on p.id = s.payment_id
       where s.student_id = ${studentId} and s.year_id = ${yearId}
       order by paid_on desc, recorded_at desc, receipt_no desc`)} as payments,
     ${list(sql`

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import etag from '@fastify/etag';
 import swagger from '@fastify/swagger';
 import { API_PREFIX, hasBody, type Endpoint } from '@talaan/core/api/endpoint';
@@ -32,7 +34,7 @@ export async function api(
     next();
   });
 
-  await server.register(etag);
+  await server.register(etag, { hashFn: (payload) => hash('sha1', payload, 'base64url') });
   await server.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

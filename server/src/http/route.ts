@@ -9,7 +9,7 @@ import type { ProblemCode } from '@talaan/core/problems';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
-import { authenticate, readToken, type Caller } from '../accounts/sessions';
+import { readToken, withCaller, type Caller } from '../accounts/sessions';
 import type { Db } from '../db/tables';
 import type { Jobs } from '../jobs';
 import type { Streams } from '../notifications/streams';
@@ -115,8 +115,8 @@ export function checkedRoute<E extends Endpoint, Result>(
         const token = readToken(request.headers.authorization);
         const now = clock();
         const attended = !request.headers[UNATTENDED_HEADER];
-        return database.read(token.schoolId, async (db) =>
-          run(request, db, await authenticate(db, token, now, attended), now),
+        return database.read(token.schoolId, (db) =>
+          withCaller(db, token, { now, attended }, (caller) => run(request, db, caller, now)),
         );
       },
     };
@@ -126,7 +126,9 @@ export function checkedRoute<E extends Endpoint, Result>(
     endpoint,
     async admit(request, { database, clock }) {
       const token = readToken(request.headers.authorization);
-      const caller = await database.read(token.schoolId, (db) => authenticate(db, token, clock()));
+      const caller = await database.read(token.schoolId, (db) =>
+        withCaller(db, token, { now: clock() }, async (found) => found),
+      );
       permit(caller, endpoint);
       request.setDecorator('caller', caller);
     },
