@@ -1,4 +1,4 @@
-import { guidanceApi, guidanceSessionsApi } from '@talaan/core/guidance/api';
+import { guidanceSessionsApi } from '@talaan/core/guidance/api';
 
 import { students } from './people';
 import { recordAccess } from './records';
