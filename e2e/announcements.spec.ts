@@ -8,7 +8,12 @@ import { expect, phone, test } from './support/test';
 
 /** A signed-in student whose browser allows notifications. */
 async function openListening(open, student, options) {
-  const page = await open(null, { ...phone, permissions: ['notifications'], ...options });
+  const page = await open(null, {
+    ...phone,
+    permissions: ['notifications'],
+    serviceWorkers: 'allow',
+    ...options,
+  });
   await page.getByRole('checkbox', { name: 'Keep me signed in' }).click();
   await Promise.all([page.waitForResponse('**/device'), signIn(page, student.credentials)]);
   await page.evaluate(() => navigator.serviceWorker.ready);

@@ -57,7 +57,7 @@ test('by keyboard alone, a cashier finds a student, takes one payment over two y
   const books = booksOf(school, school.student);
   await books.bill(2000_00, { yearId: school.lastYear.id });
   await books.bill(9000_00);
-  const page = await open(school.cashier, { serviceWorkers: 'block' });
+  const page = await open(school.cashier);
   const { keyboard } = page;
   await button(page.getByRole('navigation'), 'Fees').press('Enter');
   await expect(page.getByRole('searchbox')).toBeFocused();

@@ -51,7 +51,7 @@ test('after a first visit within 650 KB, the app starts with no signal and every
     password: DEMO_PASSWORD,
   });
   const { baseURL, bytes } = await startByteMeter(talaan.origin);
-  const page = await open(student, { ...phone, baseURL });
+  const page = await open(student, { ...phone, baseURL, serviceWorkers: 'allow' });
   await untilStored(page);
   for (const path of [
     'grades',
@@ -121,14 +121,16 @@ test('a second student finds nothing of the first, whose replies were still in f
   const { student, classmate } = school;
   await school.enterScores(school.mathClass, student, [63.21]);
   const page = await open(student);
+  await expect.poll(() => storedText(page)).toContain('/profile');
   const held = [];
   await page.route(/\/api\/v1\/(me|dashboard|grades|profile)/, async (route) => {
-    const response = await route.fetch();
+    // Without its ETag, an unchanged reply comes whole.
+    const { 'if-none-match': etag, ...headers } = route.request().headers();
+    const response = await route.fetch({ headers });
     const isFirst = /Niña|6321/.test(await response.text());
     if (isFirst) held.push(() => route.fulfill({ response }));
     else await route.fulfill({ response });
   });
-  await page.setExtraHTTPHeaders({ 'if-none-match': 'none' });
   await openTab(page, 'Grades');
   await openTab(page, 'More');
   await press(page, /^Profile/);
@@ -182,7 +184,7 @@ test('a new release replaces the old, and never shows the old one’s copy', asy
   open,
 }) => {
   const { baseURL, release } = await startReleaseProxy(talaan.origin);
-  const page = await open(school.student, { ...phone, baseURL });
+  const page = await open(school.student, { ...phone, baseURL, serviceWorkers: 'allow' });
   await untilStored(page);
   await expect.poll(() => storedText(page)).toContain('/dashboard');
 

@@ -50,7 +50,8 @@ export const test = base.extend({
     const contexts = [];
     const errors = [];
     await provide(async (who, options = who?.user?.student ? phone : {}) => {
-      const context = await browser.newContext(options);
+      // Playwright can miss the requests of a page that has a service worker, so only tests of it allow one.
+      const context = await browser.newContext({ serviceWorkers: 'block', ...options });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error));
