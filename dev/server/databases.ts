@@ -36,6 +36,13 @@ async function createDatabase(url: string, name: string): Promise<void> {
   );
 }
 
+/** Only a superuser can force an autovacuum worker out, but a plain drop cancels one by itself. */
+function dropDatabase(url: string, name: string) {
+  return queryOnce(url, `drop database ${name} with (force)`).catch(() =>
+    queryOnce(url, `drop database ${name}`),
+  );
+}
+
 export async function createDatabaseIfMissing(url: string): Promise<void> {
   await queryOnce(url, 'select').catch((error: Error) => {
     if (!(error.cause instanceof pg.DatabaseError && error.cause.code === NO_SUCH_DATABASE)) throw error;
@@ -51,6 +58,6 @@ export async function createScratchDatabase(purpose: string) {
   return {
     name,
     url: withDatabaseName(serverUrl, name),
-    drop: () => queryOnce(withDatabaseName(serverUrl, 'postgres'), `drop database ${name} with (force)`),
+    drop: () => dropDatabase(withDatabaseName(serverUrl, 'postgres'), name),
   };
 }
