@@ -54,6 +54,38 @@ test('a connection sees and writes one school’s rows only', async () => {
   await expect(intrusion).rejects.toThrow('row-level security');
 });
 
+test('brief reads share a connection, and each sees its own school at every step', async () => {
+  const [one, other] = await Promise.all([emptySchool(talaan), emptySchool(talaan)]);
+  const look = sql`select pg_backend_pid() as pid, array(select school_id::text from users) as seen`;
+  const turns = Array.from({ length: 300 }, (_, turn) => [one.id, other.id, null][turn % 3]);
+  const looks = await Promise.all(
+    turns.map((schoolId) =>
+      talaan.database.readBriefly(schoolId, async (db) => [
+        ...(await look.execute(db)).rows,
+        ...(await look.execute(db)).rows,
+      ]),
+    ),
+  );
+  expect(looks.map((steps) => steps.flatMap(({ seen }) => seen))).toEqual(
+    turns.map((schoolId) => (schoolId ? [schoolId, schoolId] : [])),
+  );
+  expect(looks[0][0].pid).toBe(looks[1][0].pid);
+});
+
+test('a brief read that fails, or whose school can’t be set, gets no rows and spares the others', async () => {
+  const { id } = await emptySchool(talaan);
+  const logins = (db) => db.selectFrom('users').select('login').execute();
+  const outcomes = await Promise.allSettled([
+    talaan.database.readBriefly(id, (db) => sql`select 1 / 0`.execute(db)),
+    talaan.database.readBriefly(id, logins),
+    talaan.database.readBriefly('\0', logins),
+    talaan.database.readBriefly('\0', logins),
+    talaan.database.readBriefly(id, logins),
+  ]);
+  const rows = [{ login: 'admin' }];
+  expect(outcomes.map(({ value }) => value)).toEqual([undefined, rows, undefined, undefined, rows]);
+});
+
 test('a query that outlives its request is refused', async () => {
   const { db } = await talaan.database.read(null, async (lent) => ({ db: lent }));
   await expect(sql`select`.execute(db)).rejects.toThrow('after its request');

@@ -1,4 +1,4 @@
-import { reachOf, type Reach } from '@talaan/core/accounts/permissions';
+import { may, reachOf, type Reach } from '@talaan/core/accounts/permissions';
 import { hasBody, pathIdNames, type Endpoint, type Received, type ReplyOf } from '@talaan/core/api/endpoint';
 import { check } from '@talaan/core/api/errors';
 import { wallClock } from '@talaan/core/common/dates';
@@ -76,6 +76,9 @@ function permit(caller: Caller, { needs }: Endpoint): Reach {
   return reach;
 }
 
+const isAboutOneStudent = ({ needs, file }: Endpoint) =>
+  !file && needs !== 'nothing' && may(['student'], needs);
+
 /** Checks the token, the permission and the input, in that order. All but a GET run in one transaction. */
 export function route<E extends Endpoint>(
   endpoint: E,
@@ -109,13 +112,14 @@ export function checkedRoute<E extends Endpoint, Result>(
   }
 
   if (endpoint.method === 'GET') {
+    const read = isAboutOneStudent(endpoint) ? 'readBriefly' : 'read';
     return {
       endpoint,
       async answer(request, { database, clock }) {
         const token = readToken(request.headers.authorization);
         const now = clock();
         const attended = !request.headers[UNATTENDED_HEADER];
-        return database.read(token.schoolId, (db) =>
+        return database[read](token.schoolId, (db) =>
           withCaller(db, token, { now, attended }, (caller) => run(request, db, caller, now)),
         );
       },
@@ -126,7 +130,7 @@ export function checkedRoute<E extends Endpoint, Result>(
     endpoint,
     async admit(request, { database, clock }) {
       const token = readToken(request.headers.authorization);
-      const caller = await database.read(token.schoolId, (db) =>
+      const caller = await database.readBriefly(token.schoolId, (db) =>
         withCaller(db, token, { now: clock() }, async (found) => found),
       );
       permit(caller, endpoint);
