@@ -14,7 +14,7 @@ import { seedStructure, SUBJECT_COUNT } from './structure';
 
 export const DEMO_PASSWORD = logins[0]!.password;
 
-interface SchoolPlan {
+export interface SchoolPlan {
   code: string;
   name: string;
   partner: boolean;

@@ -4,11 +4,12 @@ import { wallClock } from '@talaan/core/common/dates';
 import { problems } from '@talaan/core/problems';
 
 import { DEMO_PASSWORD, seedSchool } from '../../dev/demo/school';
+import { prepareTour } from '../../dev/demo/tour';
 import { field, fill, title } from '../support/actions';
 import { seriousViolations } from '../support/axe';
 import { expect, test } from '../support/test';
 import { layoutFlaws } from './layoutFlaws';
-import { addressesIn, declaredScreens, stretch } from './tour';
+import { declaredScreens, stretch } from './tour';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 const DESK = { width: 1280, height: 800 };
@@ -27,7 +28,7 @@ async function demoSchool({ database }) {
     today: wallClock(new Date(), 'Asia/Manila').date,
   });
   await database.write(id, null, (db) => stretch(db, featured.id));
-  const addresses = await database.read(id, (db) => addressesIn(db, featured.id));
+  const addresses = await database.write(id, null, (db) => prepareTour(db, featured.id));
   return { code, addresses, logins: { student: featured.studentNo, office: 'admin', desks: 'admin' } };
 }
 
