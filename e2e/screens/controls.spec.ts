@@ -39,6 +39,16 @@ test('by keyboard, the focus starts at each screen’s title and comes back from
   await expect(grade).toBeFocused();
 });
 
+test('the browser’s Back goes home from what the side bar opened', async ({ school, open }) => {
+  const page = await open(school.registrar);
+  for (const name of ['Students', 'Grades']) {
+    await openModule(page, name);
+    await expect(page).toHaveURL(`/${name.toLowerCase()}`);
+  }
+  await page.goBack();
+  await expect(title(page)).toHaveText(/^Good /);
+});
+
 test('a list’s lesser actions stand in a line at a desk, and in a menu on a phone', async ({
   school,
   open,

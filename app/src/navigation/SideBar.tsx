@@ -1,5 +1,5 @@
 import { CommonActions, type NavigationAction, type NavigationState } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useMe } from '../hooks/useSession';
+import { newId } from '../platform/newId';
 import { radius, spacing } from '../theme/tokens';
 import { themedStyles, useIsWide } from '../theme/useTheme';
 import { areas } from './areas';
@@ -15,7 +16,7 @@ import { useModules, type Module } from './modules';
 
 interface Props {
   state: NavigationState;
-  navigation: { dispatch(action: NavigationAction): void };
+  navigation: { dispatch(actionIn: (state: NavigationState) => NavigationAction): void };
   children: ReactNode;
 }
 
@@ -31,21 +32,39 @@ function currentEntry(entries: Entry[], { routes }: NavigationState): Entry {
   return candidates.findLast(({ route }) => routes.some(({ name }) => name === route)) ?? ofArea[0] ?? home;
 }
 
-function SideBarLayout({ state, navigation, children }: Props) {
+/** The rest of the state is kept, or the browser's Back would leave the app instead of going home. */
+const opening = (entry: Entry) => (state: NavigationState) => {
+  const opened = entry === home ? [] : [{ name: entry.route, key: newId() }];
+  return CommonActions.reset({ ...state, index: opened.length, routes: [state.routes[0]!, ...opened] });
+};
+
+type LinkProps = Pick<Props, 'navigation'> & { entry: Entry; current: boolean };
+
+const SideLink = memo(function SideLink({ entry, current, navigation }: LinkProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-current={current && 'page'}
+      onPress={() => navigation.dispatch(opening(entry))}
+      style={[styles.entry, current && styles.current]}
+    >
+      <View style={styles.icon}>
+        <Icon name={entry.icon} tone={current ? 'accent' : 'neutral'} size={15} />
+      </View>
+      <Text variant="strong" tone={current ? 'accent' : undefined} style={styles.fill}>
+        {t(entry.title)}
+      </Text>
+    </Touchable>
+  );
+});
+
+function SideBarLayout({ state, navigation, children }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { school } = useMe();
   const entries = [home, ...useModules(), settings];
   const current = currentEntry(entries, state);
-
-  function open(entry: Entry) {
-    const routes = [
-      { name: home.route, key: state.routes[0]?.key },
-      ...(entry === home ? [] : [{ name: entry.route }]),
-    ];
-    navigation.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
-  }
 
   return (
     <View style={styles.layout}>
@@ -65,19 +84,7 @@ function SideBarLayout({ state, navigation, children }: Props) {
             </View>
           </View>
           {entries.map((entry) => (
-            <Touchable
-              key={entry.route}
-              aria-current={entry === current && 'page'}
-              onPress={() => open(entry)}
-              style={[styles.entry, entry === current && styles.current]}
-            >
-              <View style={styles.icon}>
-                <Icon name={entry.icon} tone={entry === current ? 'accent' : 'neutral'} size={15} />
-              </View>
-              <Text variant="strong" tone={entry === current ? 'accent' : undefined} style={styles.fill}>
-                {t(entry.title)}
-              </Text>
-            </Touchable>
+            <SideLink key={entry.route} entry={entry} current={entry === current} navigation={navigation} />
           ))}
         </ScrollView>
       )}
