@@ -55,6 +55,26 @@ test('a registrar enrolls a student with the system’s list and date picker', a
   ]);
 });
 
+test('a large school’s classes are all drawn, and can be narrowed to a section', async () => {
+  const classes = Array.from({ length: 7 * 11 }, (_, index) => ({
+    ...thisYear,
+    classId: fixtureId(100 + index),
+    gradeLevel: 'Grade 10',
+    sectionName: `Room ${Math.floor(index / 11)}`,
+    subjectName: `Subject ${index}`,
+    quarters: [1, 2, 3, 4],
+    progress: [],
+  }));
+  await openAs('registrar', 'grades', [
+    [gradesApi.progress, classes],
+    [sectionsApi.list, []],
+  ]);
+  await screen.findByText('Subject 76');
+  expect(screen.getAllByText(/^Subject /)).toHaveLength(77);
+  await select('Section', 'Room 6');
+  expect(screen.getAllByText(/^Subject /)).toHaveLength(11);
+});
+
 describe('a class sheet', () => {
   const rows = students.map((student) => ({ ...student, grades: [] }));
   const sheet = {

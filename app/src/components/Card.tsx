@@ -3,6 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { radius, spacing } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
+import { InSteps } from './InSteps';
 
 export function Card({ style, ...rest }: ViewProps) {
   return <View {...rest} style={[useCardStyles().card, style]} />;
@@ -13,11 +14,13 @@ export function ListCard({ children }: { children: ReactNode }) {
   const styles = useCardStyles();
   return (
     <Card role="list" style={styles.list}>
-      {Children.map(Children.toArray(children), (row, index) => (
-        <View role="listitem" style={index > 0 && styles.divided}>
-          {row}
-        </View>
-      ))}
+      <InSteps>
+        {Children.map(Children.toArray(children), (row, index) => (
+          <View role="listitem" style={index > 0 && styles.divided}>
+            {row}
+          </View>
+        ))}
+      </InSteps>
     </Card>
   );
 }

@@ -10,7 +10,8 @@ export type AccentName = keyof typeof accents;
 export const accentNames = Object.keys(accents) as AccentName[];
 
 /** Each tone has a `text` colour that is readable on its `tint`, on a card and on the page. */
-export type Tone = 'accent' | 'neutral' | 'success' | 'warning' | 'danger' | 'info';
+export const tones = ['accent', 'neutral', 'success', 'warning', 'danger', 'info'] as const;
+export type Tone = (typeof tones)[number];
 
 const schemes = {
   light: {

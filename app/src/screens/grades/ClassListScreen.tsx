@@ -3,7 +3,7 @@ import { gradesApi, type ClassProgress } from '@talaan/core/grades/api';
 import { progressOf, stateOf, workingQuarter } from '@talaan/core/grades/progress';
 import { quarterName } from '@talaan/core/grades/rules';
 import type { GradingScheme } from '@talaan/core/school/api';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/Card';
@@ -11,8 +11,10 @@ import { Checkbox } from '../../components/Checkbox';
 import { Chip } from '../../components/Chip';
 import { NoYearNotice } from '../../components/frame/NoYearNotice';
 import { Screen } from '../../components/frame/Screen';
+import { InSteps } from '../../components/InSteps';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { Select } from '../../components/Select';
 import { Toolbar } from '../../components/Toolbar';
 import { dotted, useFormat } from '../../hooks/useFormat';
 import { useRead } from '../../hooks/useRead';
@@ -21,22 +23,46 @@ import { SectionCardsButton } from '../printing/ReportCardButtons';
 import { quarterChip } from './quarterChip';
 import { QuarterChoices } from './QuarterChoices';
 
+const SECTIONS_TO_SCROLL = 5;
+
+const countsOf = ({ progress }: ClassProgress, quarter: number) =>
+  progress.find((one) => one.quarter === quarter) ?? progressOf([], quarter);
+
+/** A school has hundreds, and a save changes one. */
+const ClassRow = memo(function ClassRow({ taught, quarter }: { taught: ClassProgress; quarter: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { classId, subjectName, teacherName } = taught;
+  const counts = countsOf(taught, quarter);
+  return (
+    <ListRow
+      title={subjectName}
+      detail={dotted(teacherName ?? t('school.noTeacher'), t('grades.entered', counts))}
+      trailing={<Chip {...quarterChip(counts)} />}
+      onPress={() => navigation.navigate('ClassSheet', { classId, quarter: String(quarter) })}
+    />
+  );
+});
+
 function ClassesByQuarter({ classes, scheme }: { classes: ClassProgress[]; scheme: GradingScheme }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const [quarter, setQuarter] = useState(() => workingQuarter(classes.flatMap(({ progress }) => progress)));
   const [onlyOpen, setOnlyOpen] = useState(false);
+  const [onlySection, setOnlySection] = useState('');
 
-  const running = classes
-    .filter(({ quarters }) => quarters.includes(quarter))
-    .map((taught) => ({
-      ...taught,
-      section: format.placement(taught),
-      counts: taught.progress.find((one) => one.quarter === quarter) ?? progressOf([], quarter),
-    }));
-  const open = running.filter(({ counts }) => stateOf(counts) !== 'locked');
-  const shown = onlyOpen ? open : running;
+  const sections = [...new Set(classes.map(format.placement))].map((name) => ({ value: name, label: name }));
+  const running = classes.filter(
+    (taught) =>
+      taught.quarters.includes(quarter) && (!onlySection || format.placement(taught) === onlySection),
+  );
+  const open = running.filter((taught) => stateOf(countsOf(taught, quarter)) !== 'locked');
+  const bySection = new Map<string, ClassProgress[]>();
+  for (const taught of onlyOpen ? open : running) {
+    const section = format.placement(taught);
+    bySection.set(section, [...(bySection.get(section) ?? []), taught]);
+  }
 
   return (
     <>
@@ -50,6 +76,15 @@ function ClassesByQuarter({ classes, scheme }: { classes: ClassProgress[]; schem
         ]}
       >
         <QuarterChoices scheme={scheme} chosen={quarter} onPress={setQuarter} />
+        {sections.length > SECTIONS_TO_SCROLL && (
+          <Select
+            pill="accent"
+            label={t('school.section')}
+            options={[{ value: '', label: t('students.allSections') }, ...sections]}
+            value={onlySection}
+            onChange={setOnlySection}
+          />
+        )}
       </Toolbar>
       <Checkbox
         label={t('grades.onlyOpen')}
@@ -61,23 +96,17 @@ function ClassesByQuarter({ classes, scheme }: { classes: ClassProgress[]; schem
         checked={onlyOpen}
         onChange={setOnlyOpen}
       />
-      {[...new Map(shown.map((taught) => [taught.section, taught]))].map(([section, placement]) => (
-        <Section key={section} title={section} action={<SectionCardsButton placement={placement} />}>
-          <ListCard>
-            {shown
-              .filter((taught) => taught.section === section)
-              .map(({ classId, subjectName, teacherName, counts }) => (
-                <ListRow
-                  key={classId}
-                  title={subjectName}
-                  detail={dotted(teacherName ?? t('school.noTeacher'), t('grades.entered', counts))}
-                  trailing={<Chip {...quarterChip(counts)} />}
-                  onPress={() => navigation.navigate('ClassSheet', { classId, quarter: String(quarter) })}
-                />
+      <InSteps key={quarter} step={2}>
+        {[...bySection].map(([section, ofSection]) => (
+          <Section key={section} title={section} action={<SectionCardsButton placement={ofSection[0]!} />}>
+            <ListCard>
+              {ofSection.map((taught) => (
+                <ClassRow key={taught.classId} taught={taught} quarter={quarter} />
               ))}
-          </ListCard>
-        </Section>
-      ))}
+            </ListCard>
+          </Section>
+        ))}
+      </InSteps>
     </>
   );
 }

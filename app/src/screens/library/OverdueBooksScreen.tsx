@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/frame/Screen';
+import { InSteps } from '../../components/InSteps';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { dotted, useFormat } from '../../hooks/useFormat';
@@ -24,30 +25,32 @@ export function OverdueBooksScreen() {
       read={read}
       empty={{ icon: 'check', tone: 'success', title: t('library.noneOverdue') }}
     >
-      {(overdue) =>
-        bySection(overdue).map(({ placement, loans }) => {
-          const title = placement ? format.placement(placement) : t('students.notEnrolled');
-          return (
-            <Section key={title} title={title}>
-              <ListCard>
-                {loans.map(({ id, studentId, student, bookTitle, accessionNo, dueAt, daysOverdue }) => (
-                  <ListRow
-                    key={id}
-                    title={listName(student)}
-                    body={bookTitle}
-                    detail={dotted(
-                      t('library.number', { accessionNo }),
-                      t('library.dueOn', { date: format.day(dueAt) }),
-                    )}
-                    trailing={<Chip tone="danger" label={t('library.daysLate', { count: daysOverdue })} />}
-                    onPress={() => navigation.navigate('StudentLoans', { studentId })}
-                  />
-                ))}
-              </ListCard>
-            </Section>
-          );
-        })
-      }
+      {(overdue) => (
+        <InSteps step={2}>
+          {bySection(overdue).map(({ placement, loans }) => {
+            const title = placement ? format.placement(placement) : t('students.notEnrolled');
+            return (
+              <Section key={title} title={title}>
+                <ListCard>
+                  {loans.map(({ id, studentId, student, bookTitle, accessionNo, dueAt, daysOverdue }) => (
+                    <ListRow
+                      key={id}
+                      title={listName(student)}
+                      body={bookTitle}
+                      detail={dotted(
+                        t('library.number', { accessionNo }),
+                        t('library.dueOn', { date: format.day(dueAt) }),
+                      )}
+                      trailing={<Chip tone="danger" label={t('library.daysLate', { count: daysOverdue })} />}
+                      onPress={() => navigation.navigate('StudentLoans', { studentId })}
+                    />
+                  ))}
+                </ListCard>
+              </Section>
+            );
+          })}
+        </InSteps>
+      )}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
+import { InSteps } from '../../components/InSteps';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -24,26 +25,28 @@ export function SectionsStep({ rollover }: { rollover: Rollover }) {
     <>
       <Text tone="neutral">{t('nextYear.sectionsHint')}</Text>
       {!!missing && <Banner tone="warning" message={t('nextYear.levelMissing', { levels: missing })} />}
-      {levels.map((level) => (
-        <Card key={level} role="group" aria-label={format.level(level)}>
-          <Text variant="strong">{format.level(level)}</Text>
-          <Row>
-            {yearEnd.nextSections
-              .filter(({ gradeLevel }) => gradeLevel === level)
-              .map(({ id, sectionName, exists }) => (
-                <View key={id} style={styles.section}>
-                  <Checkbox
-                    label={sectionName}
-                    detail={exists ? t('nextYear.alreadyThere', { year: nextYear.label }) : undefined}
-                    checked={plan.sections.some((section) => section.id === id)}
-                    disabled={exists}
-                    onChange={(wanted) => rollover.copy(id, wanted)}
-                  />
-                </View>
-              ))}
-          </Row>
-        </Card>
-      ))}
+      <InSteps step={3}>
+        {levels.map((level) => (
+          <Card key={level} role="group" aria-label={format.level(level)}>
+            <Text variant="strong">{format.level(level)}</Text>
+            <Row>
+              {yearEnd.nextSections
+                .filter(({ gradeLevel }) => gradeLevel === level)
+                .map(({ id, sectionName, exists }) => (
+                  <View key={id} style={styles.section}>
+                    <Checkbox
+                      label={sectionName}
+                      detail={exists ? t('nextYear.alreadyThere', { year: nextYear.label }) : undefined}
+                      checked={plan.sections.some((section) => section.id === id)}
+                      disabled={exists}
+                      onChange={(wanted) => rollover.copy(id, wanted)}
+                    />
+                  </View>
+                ))}
+            </Row>
+          </Card>
+        ))}
+      </InSteps>
       {yearEnd.unitsDiffer && (
         <Card>
           <Checkbox

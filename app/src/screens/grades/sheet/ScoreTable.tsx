@@ -1,20 +1,18 @@
 import type { ClassSheet } from '@talaan/core/grades/api';
 import { progressOf, stateOf } from '@talaan/core/grades/progress';
 import { quarterName } from '@talaan/core/grades/rules';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { useTableStyles } from '../../../components/tableStyles';
+import { InSteps } from '../../../components/InSteps';
 import { Text } from '../../../components/Text';
 import { dotted } from '../../../hooks/useFormat';
 import { useIsWide } from '../../../theme/useTheme';
 import { ScoreRow } from './ScoreRow';
 import type { SheetStore } from './sheetStore';
-
-const ROWS_IN_VIEW = 12;
 
 export function ScoreTable({
   store,
@@ -28,8 +26,6 @@ export function ScoreTable({
   const { t } = useTranslation();
   const styles = useTableStyles();
   const isWide = useIsWide();
-  // The first paint doesn't wait for the rows below the fold.
-  const rowsDrawn = useDeferredValue(Infinity, ROWS_IN_VIEW);
   return (
     <Card role="table" aria-label={sheet.subjectName} style={styles.table}>
       <View role="row" style={styles.head}>
@@ -55,15 +51,17 @@ export function ScoreTable({
           </View>
         )}
       </View>
-      {sheet.rows.slice(0, rowsDrawn).map((row) => (
-        <ScoreRow
-          key={row.studentId}
-          store={store}
-          sheet={sheet}
-          row={row}
-          onlyQuarter={isWide ? undefined : chosen}
-        />
-      ))}
+      <InSteps>
+        {sheet.rows.map((row) => (
+          <ScoreRow
+            key={row.studentId}
+            store={store}
+            sheet={sheet}
+            row={row}
+            onlyQuarter={isWide ? undefined : chosen}
+          />
+        ))}
+      </InSteps>
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { typedNumber } from '../../../components/form/useNumberField';
 import { LeftOutLines, type LeftOutLine } from '../../../components/sheet/LeftOutLines';
 import { readPaste } from '../../../components/sheet/readPaste';
 import { useTableStyles } from '../../../components/tableStyles';
+import { InSteps } from '../../../components/InSteps';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../stores/toast';
 import { cellName, MeasureRow } from './MeasureRow';
@@ -54,16 +55,18 @@ export function MeasureTable({ fields, students, date }: Props) {
             </View>
           ))}
         </View>
-        {students.map((student, row) => (
-          <MeasureRow
-            key={student.studentId}
-            student={student}
-            date={date}
-            inputs={inputs}
-            onPaste={(clipboard, column) => paste(clipboard, row, column)}
-            onMove={(step, column) => focus(row + step, column)}
-          />
-        ))}
+        <InSteps>
+          {students.map((student, row) => (
+            <MeasureRow
+              key={student.studentId}
+              student={student}
+              date={date}
+              inputs={inputs}
+              onPaste={(clipboard, column) => paste(clipboard, row, column)}
+              onMove={(step, column) => focus(row + step, column)}
+            />
+          ))}
+        </InSteps>
       </Card>
     </>
   );
