@@ -127,7 +127,7 @@ test('a second student finds nothing of the first, whose replies were still in f
     // Without its ETag, an unchanged reply comes whole.
     const { 'if-none-match': etag, ...headers } = route.request().headers();
     const response = await route.fetch({ headers });
-    const isFirst = /Niña|6321/.test(await response.text());
+    const isFirst = /Niña|:6321\b/.test(await response.text());
     if (isFirst) held.push(() => route.fulfill({ response }));
     else await route.fulfill({ response });
   });
