@@ -1,22 +1,15 @@
 import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
-import { authApi } from '@talaan/core/accounts/api';
 import { attendanceApi } from '@talaan/core/attendance/api';
 import { noMark } from '@talaan/core/attendance/marks';
 import { gradesApi } from '@talaan/core/grades/api';
 import { sectionsApi } from '@talaan/core/school/api';
 import { enrollmentsApi } from '@talaan/core/students/api';
-import { Linking } from 'react-native';
 
-import { fixtures } from '../../dev/fixtures';
-import { fakeServer } from '../../dev/fixtures/fakeServer';
 import { fixtureId } from '../../dev/fixtures/fixture';
-import { localPush } from '../../dev/fixtures/localPush';
 import { studentId, thisYear } from '../../dev/fixtures/student';
 import * as inputs from '../src/components/Input';
-// Compiled now, and not within the first test's time.
-import '../src/navigation/StaffStack';
 import { pickDate, press, select, sentTo } from './actions';
-import { memoryStorage, startApp } from './renderApp';
+import { openAs } from './openAs';
 
 const [sectionId, classId] = [fixtureId(30), fixtureId(31)];
 const section = { sectionId, gradeLevel: 'Grade 10', sectionName: 'Narra' };
@@ -26,21 +19,6 @@ const students = ['Abad', 'Bautista', 'Cruz'].map((lastName, index) => ({
   firstName: 'Ana',
   lastName,
 }));
-
-/** Starts a staff member's app on a link, with these replies beside the fixtures. Gives a spy on what it sends. */
-async function openAs(role, path, replies) {
-  const me = { ...fixtures.get(authApi.me)(), roles: [role], student: null };
-  const added = new Map([[authApi.me, me], ...replies]);
-  const api = fakeServer();
-  const send = jest.fn(async (endpoint, ...rest) =>
-    added.has(endpoint) ? { reply: added.get(endpoint) } : api.send(endpoint, ...rest),
-  );
-  const storage = memoryStorage();
-  await storage.keepSession(JSON.stringify({ token: 'kept', userId: me.id, isStudent: false }));
-  Linking.getInitialURL.mockResolvedValue(`talaan://${path}`);
-  startApp({ api: { ...api, send }, storage, push: localPush() });
-  return send;
-}
 
 test('a registrar enrolls a student with the system’s list and date picker', async () => {
   const send = await openAs('registrar', `students/${studentId}/enrollment`, [

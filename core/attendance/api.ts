@@ -109,7 +109,11 @@ const dayFilter = z.object({ date: date.optional().describe('Today by default') 
 
 const LONGEST_SCAN_DELAY_SECONDS = 7 * 24 * 3600;
 
-const savedScan = personName.extend({ time: z.string(), direction: z.enum(['in', 'out']) });
+const savedScan = personName.extend({
+  time: z.string(),
+  direction: z.enum(['in', 'out']),
+  enrolled: z.boolean().describe('On the day of the scan. It is stored either way.'),
+});
 export type SavedScan = z.infer<typeof savedScan>;
 
 export const attendanceApi = {

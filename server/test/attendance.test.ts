@@ -206,12 +206,49 @@ describe('the gate', () => {
     // It is 10:00 in Manila. At 07:30 it was still the day before in UTC.
     await Promise.all([scan(' AB-007 ', 3600), scan(rey.lrn, 2.5 * 3600)]);
     const name = { firstName: 'Rey', middleName: null, lastName: 'Lim', suffix: null };
-    expect((await scan(rey.lrn)).body).toEqual({ ...name, time: '10:00', direction: 'out' });
+    expect((await scan(rey.lrn)).body).toEqual({ ...name, time: '10:00', direction: 'out', enrolled: true });
     const attendance = await attendanceOf(rey);
     expect(attendance.days).toMatchObject([{ date: '2026-11-27', status: null }]);
     expect(timesOf(attendance.days[0])).toEqual({ timeIn: '07:30', timeOut: '10:00' });
     expect(summaryOf(attendance).rate).toBeNull();
     expect((await scan('teacher')).body.code).toBe('noSuchStudent');
+  });
+
+  test('says who is not enrolled that day, but not why, and keeps their time', async () => {
+    const { outsider } = school;
+    const unplaced = await school.addStudent('Ana', 'Reyes');
+    const old = await registrar.call(sectionsApi.create, {
+      yearId: school.lastYear.id,
+      gradeLevel: 'Grade 12',
+      name: 'Yakal',
+    });
+    const graduate = await school.addStudent('Ben', 'Uy', { sectionId: old.id, issueAccount: false });
+    await changeEnrollment(student, { status: 'transferred', leftOn: november(26) });
+    await changeEnrollment(classmate, { status: 'dropped', leftOn: today });
+    await changeEnrollment(outsider, { enteredOn: november(30) });
+
+    const replies = [];
+    for (const { studentNo } of [classmate, student, outsider, unplaced, graduate])
+      replies.push((await scan(studentNo)).body);
+    expect(replies.map(({ enrolled }) => enrolled)).toEqual([true, false, false, false, false]);
+    expect(JSON.stringify(replies)).not.toMatch(/transferred|dropped/);
+    expect((await attendanceOf(unplaced)).days).toMatchObject([{ firstScan: '10:00', status: null }]);
+  });
+
+  test('between two years, passes the students of both', async () => {
+    await registrar.call(yearsApi.update, { ...school.year, endsOn: november(20) });
+    const coming = await registrar.call(yearsApi.create, {
+      label: 'Next',
+      startsOn: '2027-01-04',
+      endsOn: '2027-10-29',
+    });
+    const section = await registrar.call(sectionsApi.create, {
+      yearId: coming.id,
+      gradeLevel: 'Grade 7',
+      name: 'Ipil',
+    });
+    const newcomer = await school.addStudent('Ben', 'Uy', { sectionId: section.id, issueAccount: false });
+    for (const { studentNo } of [student, newcomer]) expect((await scan(studentNo)).body.enrolled).toBe(true);
   });
 
   test('a late mark with no minutes takes those of the scan that the teacher saw', async () => {

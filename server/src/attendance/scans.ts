@@ -8,13 +8,25 @@ import { Refusal } from '../http/refusal';
 import type { Call } from '../http/route';
 import { nameColumns } from '../students/queries';
 
+/** For a query on `students`. Between two years, a place in either will do. */
+const isEnrolledOn = (date: string) => sql<boolean>`exists (
+  select from section_stays
+  where student_id = students.id and ${date} between first_day and last_day
+    and year_id in (
+      (select year_id from year_spans where ${date} between first_day and last_day),
+      (select id from school_years where ends_on >= ${date} order by starts_on limit 1)))`;
+
 export async function recordScan(
   { db, caller, now }: Call,
   { code, secondsAgo }: { code: string; secondsAgo: number },
 ): Promise<SavedScan> {
+  // The gate's own clock may be wrong, so it says only how long ago the scan was.
+  const { date, time: withSeconds } = wallClock(new Date(now.getTime() - 1000 * secondsAgo), caller.timeZone);
+  const time = withSeconds.slice(0, 5);
+
   const student = await db
     .selectFrom('students')
-    .select(['id', ...nameColumns])
+    .select(['id', ...nameColumns, isEnrolledOn(date).as('enrolled')])
     .where(
       'id',
       '=',
@@ -24,9 +36,6 @@ export async function recordScan(
     .executeTakeFirst();
   if (!student) throw Refusal.at('code', 'noSuchStudent');
 
-  // The gate's own clock may be wrong, so it says only how long ago the scan was.
-  const { date, time: withSeconds } = wallClock(new Date(now.getTime() - 1000 * secondsAgo), caller.timeZone);
-  const time = withSeconds.slice(0, 5);
   const day = await db
     .insertInto('attendanceDays')
     .values({ studentId: student.id, date, firstScan: time, lastScan: time })

@@ -124,9 +124,14 @@ export const attendance = {
     'Not saved yet. Keep this page open: it keeps trying.',
     'Hindi pa na-save. Huwag isara ang pahinang ito: patuloy itong sumusubok.',
   ],
-  scanSignedOut: [
-    'The last scan was not saved. Sign in, then scan again.',
-    'Hindi na-save ang huling scan. Mag-sign in, saka mag-scan muli.',
+  unsent_one: ['{{count}} scan is not saved yet', '{{count}} scan ang hindi pa na-save'],
+  unsent_other: ['{{count}} scans are not saved yet', '{{count}} na scan ang hindi pa na-save'],
+  unsentHint: [
+    'Scans are sent only while Gate is open, and are lost if Talaan is closed before that.',
+    'Naipapadala lang ang mga scan habang bukas ang Gate, at mawawala kapag isinara ang Talaan bago iyon.',
   ],
+  leaveGate: ['Leave', 'Umalis'],
+  stayAtGate: ['Stay', 'Manatili'],
+  sendToOffice: ['Not enrolled today. Send to the office', 'Hindi naka-enroll ngayon. Papuntahin sa opisina'],
   recentScans: ['Recent scans', 'Mga huling scan'],
 } satisfies Phrases;

@@ -10,6 +10,7 @@ import { device } from '../../platform/page';
 import { useServices } from '../../services';
 import { signIn } from '../../stores/session';
 import { useSettings } from '../../stores/settings';
+import { UnsentScansNotice } from '../attendance/gate/UnsentScansNotice';
 import { WelcomeForm } from './WelcomeForm';
 import { WelcomeFrame } from './WelcomeFrame';
 
@@ -26,6 +27,7 @@ export function SignInScreen() {
 
   return (
     <WelcomeFrame help={t('accounts.signInHelp')}>
+      <UnsentScansNotice />
       <WelcomeForm
         form={form}
         title={t('accounts.signIn')}

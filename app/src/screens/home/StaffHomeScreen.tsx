@@ -14,6 +14,7 @@ import { useMay, useMe } from '../../hooks/useSession';
 import { useModules } from '../../navigation/modules';
 import { AccountNotices } from '../accounts/AccountNotices';
 import { roleNames } from '../accounts/roleNames';
+import { UnsentScansNotice } from '../attendance/gate/UnsentScansNotice';
 import { SetupChecklist } from './SetupChecklist';
 import { TodoList } from './TodoList';
 import { useGreeting } from './useGreeting';
@@ -61,6 +62,7 @@ export function StaffHomeScreen() {
         <StudentResults search={search} />
       ) : (
         <>
+          <UnsentScansNotice />
           <AccountNotices />
           {isOffice && <SetupChecklist />}
           <TodoList />

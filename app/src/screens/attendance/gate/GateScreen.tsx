@@ -17,7 +17,8 @@ import { useMe } from '../../../hooks/useSession';
 import type { Tone } from '../../../theme/colors';
 import { useIsWide } from '../../../theme/useTheme';
 import { ScanInput } from './ScanInput';
-import { useScans, type Scan } from './useScans';
+import { isUnsent, type Scan } from './scanStore';
+import { useScans } from './useScans';
 
 function lookOf(
   scan: Scan | undefined,
@@ -39,6 +40,13 @@ function lookOf(
       return { icon: 'wifi', tone: 'warning', title, detail: t('attendance.retrying') };
     case 'refused':
       return { icon: 'times', tone: 'danger', title, detail: dotted(t('attendance.notSaved'), scan.why) };
+    case 'notEnrolled':
+      return {
+        icon: 'exclamation-triangle',
+        tone: 'danger',
+        title: fullName(scan.saved),
+        detail: dotted(t('attendance.sendToOffice'), formatTime(scan.saved.time)),
+      };
     case 'saved': {
       const comesIn = scan.saved.direction === 'in';
       return {
@@ -56,7 +64,13 @@ export function GateScreen() {
   const isWide = useIsWide();
   const { scans, add, dismiss } = useScans();
   const inState = (...states: Scan['state'][]) => scans.filter(({ state }) => states.includes(state));
-  useLeaveGuard(inState('sending', 'retrying').length > 0);
+  const unsent = scans.filter(isUnsent).length;
+  useLeaveGuard(unsent > 0, {
+    title: t('attendance.unsent', { count: unsent }),
+    message: t('attendance.unsentHint'),
+    confirmLabel: t('attendance.leaveGate'),
+    cancelLabel: t('attendance.stayAtGate'),
+  });
   const latest = lookOf(scans[0], t);
 
   function list(title: string, listed: Scan[]) {
@@ -66,7 +80,7 @@ export function GateScreen() {
         <ListCard>
           {listed.map((scan) => {
             const { icon, tone, ...words } = lookOf(scan, t);
-            const close = scan.state === 'refused' && (
+            const close = (scan.state === 'refused' || scan.state === 'notEnrolled') && (
               <IconButton icon="times" label={t('common.dismiss')} onPress={() => dismiss(scan)} />
             );
             return (
@@ -97,6 +111,7 @@ export function GateScreen() {
           {latest.detail}
         </Text>
       </Card>
+      {list(t('students.notEnrolled'), inState('notEnrolled'))}
       {list(t('attendance.notSaved'), inState('retrying', 'refused'))}
       {list(t('attendance.recentScans'), inState('sending', 'saved'))}
     </Screen>
