@@ -81,7 +81,7 @@ export const authApi = {
     reply: me,
   }),
   dismissNotice: endpoint('DELETE', '/me/notices/:id', {
-    summary: 'Dismiss a notice about your account',
+    summary: 'Dismiss a notice about your account, until its password next changes',
     needs: 'self.manage',
     input: noInput,
     reply: done,

@@ -6,6 +6,8 @@ const DAY = 24 * HOUR;
 export const RESET_CODE_MINUTES = 15;
 export const RESET_CODES_PER_HOUR = 3;
 export const RESET_CODES_PER_DAY = 10;
+/** For this long, a new password brings a dismissed notice back. It outlasts a summer break. */
+export const DISMISSED_NOTICE_DAYS = 120;
 
 export function idleSecondsAllowed(
   held: readonly Role[],

@@ -47,8 +47,13 @@ export const ownAccountRoutes: Route[] = [
     await db.deleteFrom('sessions').where('tokenHash', '=', caller.tokenHash).execute();
   }),
 
-  route(authApi.dismissNotice, async ({ db, caller }, { id }) => {
-    await db.deleteFrom('accountNotices').where('id', '=', id).where('userId', '=', caller.id).execute();
+  route(authApi.dismissNotice, async ({ db, caller, now }, { id }) => {
+    await db
+      .updateTable('accountNotices')
+      .set({ dismissedAt: now.toISOString() })
+      .where('id', '=', id)
+      .where('userId', '=', caller.id)
+      .execute();
   }),
 
   changePassword,

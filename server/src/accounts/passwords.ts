@@ -4,7 +4,7 @@ import type { AuditAction } from '@talaan/core/audit/api';
 import { logEvents } from '../audit/log';
 import { lockRecord } from '../db/records';
 import type { Db } from '../db/tables';
-import { dropResetCodes, leaveNotices, type Actor } from './queries';
+import { dropResetCodes, leaveNotices, restoreNotices, type Actor } from './queries';
 import { hashPassword, newPassword } from './secrets';
 import { accountSubject, wrongPasswords } from './throttles';
 
@@ -36,6 +36,7 @@ export async function setPassword(db: Db, change: PasswordChange) {
   await Promise.all([
     db.deleteFrom('sessions').where('userId', '=', userId).where('tokenHash', '<>', keptTokenHash).execute(),
     dropResetCodes(db, [userId]),
+    restoreNotices(db, userId),
     wrongPasswords.clear(db, [accountSubject(user)]),
     logEvents(db, [
       {

@@ -47,6 +47,11 @@ export async function leaveNotices(
   ).execute();
 }
 
+/** Whoever held the old password may have dismissed them unseen by the account's owner. */
+export async function restoreNotices(db: Db, userId: string): Promise<void> {
+  await db.updateTable('accountNotices').set({ dismissedAt: null }).where('userId', '=', userId).execute();
+}
+
 export async function dropResetCodes(db: Db, userIds: string[]): Promise<void> {
   await sql`delete from reset_codes where user_id = any (${userIds})`.execute(db);
 }
@@ -72,6 +77,7 @@ const findMe = prepared<{ userId: string }>()((db, arg) =>
           .selectFrom('accountNotices')
           .selectAll()
           .whereRef('accountNotices.userId', '=', 'users.id')
+          .where('dismissedAt', 'is', null)
           .orderBy('at', 'desc'),
       ).as('notices'),
       jsonObjectFrom(

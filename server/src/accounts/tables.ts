@@ -27,6 +27,7 @@ export interface AccountTables {
     kind: Notice['kind'];
     byName: string | null;
     at: Generated<string>;
+    dismissedAt: string | null;
   };
   throttles: { key: string; expiresAt: string };
 }

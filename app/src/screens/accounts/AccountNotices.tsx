@@ -29,11 +29,14 @@ export function AccountNotices() {
             when: format.instant(at),
           })}
           trailing={
-            <Button
-              kind="plain"
-              label={t('common.dismiss')}
-              onPress={() => write(authApi.dismissNotice, { id })}
-            />
+            // Choosing a password would only bring it back.
+            passwordState === 'own' && (
+              <Button
+                kind="plain"
+                label={t('common.dismiss')}
+                onPress={() => write(authApi.dismissNotice, { id })}
+              />
+            )
           }
         />
       ))}
