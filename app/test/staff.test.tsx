@@ -53,6 +53,26 @@ test('a large school’s classes are all drawn, and can be narrowed to a section
   expect(screen.getAllByText(/^Subject /)).toHaveLength(11);
 });
 
+describe('with no classes yet', () => {
+  const openGrades = (role) =>
+    openAs(role, `students/${studentId}/grades`, [
+      [gradesApi.ofStudent, []],
+      [sectionsApi.list, []],
+    ]);
+
+  test('a teacher is told who adds them', async () => {
+    await openGrades('teacher');
+    expect(await screen.findByText(/^The registrar gives each section/)).toBeOnTheScreen();
+    expect(screen.queryByText('Open Sections')).toBeNull();
+  });
+
+  test('a registrar is taken to add them', async () => {
+    await openGrades('registrar');
+    await press('Open Sections');
+    expect(await screen.findByText('No sections for this school year yet')).toBeOnTheScreen();
+  });
+});
+
 describe('a class sheet', () => {
   const rows = students.map((student) => ({ ...student, grades: [] }));
   const sheet = {

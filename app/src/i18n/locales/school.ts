@@ -3,9 +3,14 @@ import type { Phrases } from '@talaan/core/common/phrases';
 export const school = {
   title: ['School', 'Paaralan'],
   askRegistrar: [
-    'Ask the registrar, who gives each section its subjects and teachers.',
-    'Magtanong sa registrar, na nagbibigay ng asignatura at guro sa bawat seksyon.',
+    'The registrar gives each section its students, subjects and teachers.',
+    'Ang registrar ang nagbibigay ng mag-aaral, asignatura at guro sa bawat seksyon.',
   ],
+  addClassesHint: [
+    'Give each section its subjects and teachers. A student takes the classes of the section they are enrolled in.',
+    'Bigyan ng asignatura at guro ang bawat seksyon. Kinukuha ng mag-aaral ang mga klase ng seksyon kung saan siya naka-enroll.',
+  ],
+  openSections: ['Open Sections', 'Buksan ang mga seksyon'],
   caption: ['Years, sections and subjects', 'Mga taon, seksyon at asignatura'],
 
   years: ['School years', 'Mga taong panuruan'],

@@ -11,7 +11,15 @@ export const students = {
   search: ['Find a student by name, ID or LRN', 'Hanapin sa pangalan, ID o LRN'],
   allSections: ['All sections', 'Lahat ng seksyon'],
   none: ['No students yet', 'Wala pang mag-aaral'],
-  noneHint: ['The registrar or an admin adds them.', 'Ang registrar o admin ang nagdadagdag sa kanila.'],
+  noneHint: [
+    'The registrar or an admin adds and enrolls them, under Students.',
+    'Ang registrar o admin ang nagdadagdag at nag-e-enroll sa kanila, sa Mga Mag-aaral.',
+  ],
+  enrollHint: [
+    'Add or import students, and enroll each in a section.',
+    'Magdagdag o mag-import ng mga mag-aaral, at i-enroll ang bawat isa sa seksyon.',
+  ],
+  openStudents: ['Open Students', 'Buksan ang Mga Mag-aaral'],
   noMatch: ['No student matches', 'Walang tumugmang mag-aaral'],
   noMatchHint: [
     'Try part of the surname, or the student ID.',

@@ -19,20 +19,21 @@ import { useYear } from '../../hooks/useYear';
 import { radius, spacing } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { ReportCardButton } from '../printing/ReportCardButtons';
+import { useNextStep } from '../school/useNextStep';
 import { FinalGrade, Score } from './Score';
 
 export function StudentGradesScreen({ studentId }: { studentId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const nextStep = useNextStep('classes');
   return (
     <StudentScreen
       studentId={studentId}
       top={<NoYearNotice />}
       yearPicker
-
       read={useRead(gradesApi.ofStudent, { studentId, yearId: useYear().yearId })}
-      empty={{ icon: 'graduation-cap', title: t('grades.noClasses'), hint: t('school.askRegistrar') }}
+      empty={{ icon: 'graduation-cap', title: t('grades.noClasses'), ...nextStep }}
     >
       {(classes) => (
         <>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReplyOf } from '@talaan/core/api/endpoint';
 import { quarterName, quartersOf } from '@talaan/core/grades/rules';
 import {
@@ -12,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 
 import { ApiError } from '../../api/api';
+import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import type { Option } from '../../components/Choices';
 import { FieldPair, useFieldValue } from '../../components/form/Field';
@@ -84,6 +86,7 @@ function ClassFields({
 
 export function SectionClassesScreen({ sectionId }: { sectionId: string }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const write = useWrite();
   const teachers = useTeacherOptions();
@@ -123,6 +126,14 @@ export function SectionClassesScreen({ sectionId }: { sectionId: string }) {
         icon: 'book',
         title: t('school.noSubjects'),
         hint: t('school.noSubjectsHint'),
+        children: (
+          <Button
+            kind="soft"
+            icon="plus"
+            label={t('school.addSubject')}
+            onPress={() => navigation.navigate('SubjectForm', {})}
+          />
+        ),
       }}
     >
       {({ section, subjects }) => (
