@@ -20,8 +20,8 @@ export const accounts = {
     'Magpapadala kami ng code sa e-mail mo na nakatala sa paaralan.',
   ],
   resetHelp: [
-    'No e-mail, or no code? Your registrar can reset your password too.',
-    'Walang e-mail o walang dumating na code? Puwede ring i-reset ng registrar ang password mo.',
+    'No e-mail, or no code? Your registrar can reset your password too. For staff, an admin does.',
+    'Walang e-mail o walang dumating na code? Puwede ring i-reset ng registrar ang password mo. Para sa kawani, ang admin ang gagawa nito.',
   ],
   sendCode: ['Send code', 'Ipadala ang code'],
   haveCode: ['I already have a code', 'May code na ako'],
