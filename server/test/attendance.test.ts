@@ -251,6 +251,17 @@ describe('the gate', () => {
     for (const { studentNo } of [student, newcomer]) expect((await scan(studentNo)).body.enrolled).toBe(true);
   });
 
+  test('a student who was only scanned can be deleted, and a refused delete keeps their scans', async () => {
+    const trial = await school.addStudent('Trial', 'Card');
+    const remove = () => registrar.send(studentsApi.remove, { id: trial.id });
+    await scan(trial.studentNo);
+    await markDays([26], 'present', trial);
+    expect((await remove()).body.message).toMatch(/depend on it: Attendance$/);
+    expect((await attendanceOf(trial)).days).toHaveLength(2);
+    await registrar.call(attendanceApi.unmark, { studentId: trial.id, date: november(26) });
+    expect((await remove()).status).toBe(200);
+  });
+
   test('a late mark with no minutes takes those of the scan that the teacher saw', async () => {
     await scan(student.studentNo, 2 * 3600);
     expect((await mark({ status: 'late', seenScan: '08:00' })).body.lateMinutes).toBe(30);

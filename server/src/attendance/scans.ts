@@ -4,6 +4,7 @@ import { wallClock } from '@talaan/core/common/dates';
 import { sql } from 'kysely';
 
 import { loginKeyOf } from '../accounts/queries';
+import type { Db } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import type { Call } from '../http/route';
 import { nameColumns } from '../students/queries';
@@ -52,4 +53,13 @@ export async function recordScan(
     time,
     direction: timesOf({ ...day, timeOut: null, lastScan: time }).timeOut ? 'out' : 'in',
   };
+}
+
+/** No screen deletes a scan, so a day that has nothing else must not keep a student from being deleted. */
+export async function dropBareScans(db: Db, studentId: string): Promise<void> {
+  await db
+    .deleteFrom('attendanceDays')
+    .where('studentId', '=', studentId)
+    .where('status', 'is', null)
+    .execute();
 }

@@ -4,6 +4,7 @@ import { guardiansApi, studentsApi, type StudentFields } from '@talaan/core/stud
 
 import { issuePassword } from '../accounts/passwords';
 import { findAccount } from '../accounts/queries';
+import { dropBareScans } from '../attendance/scans';
 import { deleteRecord, findRepeat, lockRecord } from '../db/records';
 import type { Db } from '../db/tables';
 import { studentInReach } from '../http/reach';
@@ -66,7 +67,10 @@ export const studentsArea: Area = {
       return saveStudent(call, id, fields);
     }),
 
-    route(studentsApi.remove, ({ db }, { id }) => deleteRecord(db, 'students', id)),
+    route(studentsApi.remove, async ({ db }, { id }) => {
+      await dropBareScans(db, id);
+      await deleteRecord(db, 'students', id);
+    }),
 
     ...recordRoutes(guardiansApi, 'guardians', {
       async prepare({ db }, fields, current) {
