@@ -16,6 +16,7 @@ import { Section } from '../../components/Section';
 import { Toolbar } from '../../components/Toolbar';
 import { dotted, useFormat } from '../../hooks/useFormat';
 import { useRead } from '../../hooks/useRead';
+import { useNextStep } from '../school/useNextStep';
 import { rollChip } from './looks';
 
 const links = [
@@ -76,7 +77,7 @@ export function RollCallListScreen() {
         when: ({ sections }) => sections.length === 0,
         icon: 'calendar-check',
         title: t('attendance.noSections'),
-        hint: t('school.askRegistrar'),
+        ...useNextStep('classes'),
       }}
       top={
         <>

@@ -20,6 +20,7 @@ import { dotted, useFormat } from '../../hooks/useFormat';
 import { useRead } from '../../hooks/useRead';
 import { useYear } from '../../hooks/useYear';
 import { SectionCardsButton } from '../printing/ReportCardButtons';
+import { useNextStep } from '../school/useNextStep';
 import { quarterChip } from './quarterChip';
 import { QuarterChoices } from './QuarterChoices';
 
@@ -120,7 +121,7 @@ export function ClassListScreen() {
       top={<NoYearNotice />}
       yearPicker
       read={useRead(gradesApi.progress, { yearId })}
-      empty={{ icon: 'chalkboard-teacher', title: t('grades.noClasses'), hint: t('school.askRegistrar') }}
+      empty={{ icon: 'chalkboard-teacher', title: t('grades.noClasses'), ...useNextStep('classes') }}
     >
       {(classes) => classes[0] && <ClassesByQuarter key={yearId} classes={classes} scheme={classes[0]} />}
     </Screen>

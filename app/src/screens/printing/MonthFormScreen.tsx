@@ -14,6 +14,7 @@ import { Select } from '../../components/Select';
 import { dotted, useFormat } from '../../hooks/useFormat';
 import { mapRead, useRead } from '../../hooks/useRead';
 import { useYear } from '../../hooks/useYear';
+import { useNextStep } from '../school/useNextStep';
 
 export function MonthFormScreen() {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export function MonthFormScreen() {
       title={t('printing.monthForm')}
       yearPicker
       read={mapRead(read, ({ sections }) => sections)}
-      empty={{ icon: 'calendar-check', title: t('attendance.noSections'), hint: t('school.askRegistrar') }}
+      empty={{ icon: 'calendar-check', title: t('attendance.noSections'), ...useNextStep('classes') }}
       top={
         <Row>
           <Select

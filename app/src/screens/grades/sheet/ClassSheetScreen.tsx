@@ -13,6 +13,7 @@ import { dotted, useFormat } from '../../../hooks/useFormat';
 import { useRead } from '../../../hooks/useRead';
 import type { GradeRoutes } from '../area';
 import { QuarterChoices } from '../QuarterChoices';
+import { useNextStep } from '../../school/useNextStep';
 import { ScoreTable } from './ScoreTable';
 import { SheetActions } from './SheetActions';
 import { changesIn, createSheetStore } from './sheetStore';
@@ -49,7 +50,7 @@ export function ClassSheetScreen({ classId, quarter: asked }: GradeRoutes['Class
         when: ({ rows }) => rows.length === 0,
         icon: 'user-graduate',
         title: t('grades.noStudents'),
-        hint: t('students.noneHint'),
+        ...useNextStep('students'),
       }}
       footer={view && <SheetActions {...view} />}
     >
