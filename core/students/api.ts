@@ -57,7 +57,7 @@ export const studentIdentity = personName.extend({
   id,
   studentNo: z.string(),
   lrn: z.string().nullable(),
-  placement: placement.nullable(),
+  placement: placement.extend({ hasLeft: z.boolean() }).nullable(),
 });
 export type StudentIdentity = z.infer<typeof studentIdentity>;
 

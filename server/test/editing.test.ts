@@ -103,6 +103,21 @@ test('names keep their spelling, and are found however they are typed, with no e
   expect(twin.body.fields).toEqual({ lrn: 'Another student has this LRN' });
 });
 
+test('a search says which students have left their section', async () => {
+  const leaver = await school.addStudent('Lito', 'Lumipat', { sectionId: school.molave.id });
+  const placement = async () =>
+    (await registrar.call(studentsApi.search, { q: 'Lumipat' })).students[0].placement;
+  expect(await placement()).toMatchObject({ sectionName: 'Molave', hasLeft: false });
+
+  const { enrollments } = await registrar.call(studentsApi.profile, { studentId: leaver.id });
+  await registrar.call(enrollmentsApi.update, {
+    ...enrollments[0],
+    status: 'transferred',
+    leftOn: school.year.endsOn,
+  });
+  expect(await placement()).toMatchObject({ sectionName: 'Molave', hasLeft: true });
+});
+
 test('years don’t overlap, and one is active', async () => {
   const overlapping = { label: 'Next', startsOn: school.year.endsOn, endsOn: '2028-03-31' };
   expect((await registrar.send(yearsApi.create, overlapping)).body.code).toBe('yearsOverlap');

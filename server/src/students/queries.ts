@@ -17,6 +17,7 @@ function placementIn(db: Db, yearId: Expression<string> | string | null) {
       .selectFrom('enrollments')
       .innerJoin('sections', 'sections.id', 'enrollments.sectionId')
       .select(['gradeLevel', 'sections.name as sectionName'])
+      .select(sql<boolean>`left_on is not null`.as('hasLeft'))
       .where('enrollments.studentId', '=', sql.ref<string>('students.id'))
       .where('enrollments.yearId', '=', yearId),
   ).as('placement');

@@ -87,7 +87,11 @@ export function useStudentDetail() {
   const { t } = useTranslation();
   const format = useFormat();
   return ({ studentNo, placement }: StudentIdentity) =>
-    dotted(studentNo, placement ? format.placement(placement) : t('students.notEnrolled'));
+    dotted(
+      studentNo,
+      placement ? format.placement(placement) : t('students.notEnrolled'),
+      placement?.hasLeft && t('students.left'),
+    );
 }
 
 export function StudentResults({ search: { read, page, turnTo, onOpen, isFiltered } }: { search: Search }) {
