@@ -55,6 +55,16 @@ export function readingsOf(typed: string, today: string): Record<DateOrder, stri
   return { monthFirst: date, dayFirst: date };
 }
 
+const monthWord = `(?:${monthNames.flatMap((names) => names.map((name) => name.slice(0, 3))).join('|')})[a-z]*`;
+const dateShape = new RegExp(
+  String.raw`(?<!\d)\d{1,4}[./–-]\d\d?[./–-]\d{1,4}(?!\d)|` +
+    String.raw`\b(?:\d\d?(?:st|nd|rd|th| ng)?[ ./-]*${monthWord}|${monthWord}[ ./-]*\d\d?(?:st|nd|rd|th)?)[ ,./-]+(?:\d{4}|\d\d)\b`,
+  'gi',
+);
+
+/** The parts of a sentence that are written as a whole date. */
+export const datesIn = (text: string): string[] => text.match(dateShape) ?? [];
+
 function orderInHeading(heading: string): DateOrder | undefined {
   if (/\bmm?\W+dd?\W+yy/i.test(heading)) return 'monthFirst';
   return /\bdd?\W+mm?\W+yy/i.test(heading) ? 'dayFirst' : undefined;

@@ -7,8 +7,8 @@ export interface Layout<Field extends string> {
   headings: Record<Field, string>;
   /** A table has a column of each group. The first group identifies a row. */
   required: [Requirement<Field>, ...Requirement<Field>[]];
-  /** A row with nothing but this field is skipped. */
-  comment?: Field;
+  /** A row with nothing but these fields is skipped. */
+  comments?: Field[];
 }
 
 interface Requirement<Field> {

@@ -83,6 +83,22 @@ export const importProblems = {
     'Give the grade level of section “{{section}}”',
     'Ilagay ang baitang ng seksyong “{{section}}”',
   ],
+  leftOtherSection: [
+    'This student is now in {{section}}. If they only changed section, clear this remark. If they left the school, edit their enrollment.',
+    'Nasa {{section}} na ang mag-aaral na ito. Kung lumipat lang ng seksyon, burahin ang punang ito. Kung umalis sa paaralan, i-edit ang enrollment niya.',
+  ],
+  leftButCompleted: [
+    'This student completed {{year}}. Clear this remark, or edit their enrollment.',
+    'Natapos ng mag-aaral na ito ang {{year}}. Burahin ang punang ito, o i-edit ang enrollment niya.',
+  ],
+  leftInOtherYear: [
+    '{{date}} is not in school year {{year}}. Correct the date, or clear this remark.',
+    'Wala sa taong {{year}} ang {{date}}. Itama ang petsa, o burahin ang punang ito.',
+  ],
+  seenAfterLeaving: [
+    'This student was in school on {{seenOn}}, after {{date}}. Correct the date, or clear this remark.',
+    'Nasa paaralan ang mag-aaral na ito noong {{seenOn}}, pagkatapos ng {{date}}. Itama ang petsa, o burahin ang punang ito.',
+  ],
   notARole: [
     '“{{typed}}” is not a role. Use Admin, Registrar, Teacher, Cashier, Nurse, Librarian, Counselor or Gate.',
     'Hindi tungkulin ang “{{typed}}”. Gamitin ang Admin, Registrar, Guro, Kahera, Nars, Librarian, Counselor o Gate.',

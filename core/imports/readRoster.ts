@@ -4,7 +4,8 @@ import { guardianFields, studentFields, type Guardian, type StudentFields } from
 import type { PersonName } from '../students/names';
 import { nameEndings } from './api';
 import { readLevel, readPlacement, readSex } from './captions';
-import { relatives, withoutAsides } from './headings';
+import { relatives } from './headings';
+import { leavingReader, type Leaving } from './leaving';
 import { doubtfulName, splitName, spokenName, withSuffixApart } from './names';
 import { FileReader, type Reading, type ReadOptions } from './reading';
 import { rosterLayout, type RosterField } from './rosterLayout';
@@ -24,6 +25,7 @@ export interface Learner {
   gradeLevel: GradeLevel | null;
   section: string | null;
   startYear?: number;
+  leaving?: Leaving;
 }
 
 type Row = RowReader<RosterField>;
@@ -33,7 +35,6 @@ const addressParts = ['address', 'street', 'barangay', 'town', 'province'] as co
 const guardianEntry = guardianFields
   .pick({ name: true, phone: true, email: true })
   .extend({ relation: guardianFields.shape.relation.nullable() });
-const leftSchool = /^(T\/O|DRP|NLPA|dropped|transferr?ed( out|$)|withdrawn|huminto|lumipat)\b/i;
 
 function readPhone(row: Row, field: RosterField): string | null {
   return row.digits(field)?.replace(/^9\d{9}$/, '0$&') ?? null;
@@ -119,13 +120,14 @@ function columnsOf(key: string): string[] {
 /** Reads School Form 1, or any table of students. */
 export function readRoster(sheets: Sheet[], options: ReadOptions): Reading<Learner> {
   const file = new FileReader(sheets, rosterLayout, options, 'noLearners');
-  const readBirthDate = file.dates('birthDate');
+  const readBirthDate = file.dates(['birthDate']);
+  const readLeaving = leavingReader(file, options.today);
   const readName = nameReader(file, options);
   const lrns = new Set(file.column('lrn').texts);
-  const leavers: string[] = [];
+  const unclear: string[] = [];
 
   const reading = file.read<Learner>((row) => {
-    const { caption, cells, place } = row.line;
+    const { caption, place } = row.line;
     const ids = readStudentIds(row);
     const studentNo = ids.studentNo ?? ids.lrn;
     // 9.99999E+11, saved again as a plain number. One that starts a run of LRNs is taken as meant.
@@ -135,7 +137,7 @@ export function readRoster(sheets: Sheet[], options: ReadOptions): Reading<Learn
     file.rejectRepeat(row, ['studentNo', 'lrn'], studentNo);
 
     const sex = row.text('sex');
-    const birthDate = readBirthDate(row);
+    const birthDate = readBirthDate(row, row.textOrDate('birthDate'));
     if (birthDate && birthDate > options.today) row.reject(['birthDate'], 'notYetHappened');
     const { guardians, unownedPhone } = readGuardians(row);
     const typed = {
@@ -150,15 +152,14 @@ export function readRoster(sheets: Sheet[], options: ReadOptions): Reading<Learn
     };
     const student = row.check(studentFields, typed, columnsOf);
 
-    const hasLeft = leftSchool.test(cells.remarks ?? '');
-    if (hasLeft) leavers.push(rowName(place));
-    const placement = hasLeft ? { gradeLevel: null, section: null } : readSection(row);
-    return student && { ids, student, guardians, ...placement, startYear: caption.startYear };
+    const remark = readLeaving(row);
+    if (remark === 'unclear') unclear.push(rowName(place));
+    const leaving = remark === 'unclear' ? undefined : remark;
+    const placement = readSection(row);
+    return student && { ids, student, guardians, ...placement, startYear: caption.startYear, leaving };
   });
 
-  const remarks = file.lines[0]!.place.columns.find(({ field }) => field === 'remarks');
-  if (leavers.length > 0)
-    reading.notes.push(importWordsIn(options.language)('leavers', { rows: leavers.join(', ') }));
-  else if (remarks) reading.ignoredColumns.push(withoutAsides(remarks.heading));
+  if (unclear.length > 0)
+    reading.notes.push(importWordsIn(options.language)('unclearRemarks', { rows: unclear.join(', ') }));
   return reading;
 }

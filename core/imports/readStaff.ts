@@ -48,9 +48,7 @@ export function readStaff(sheets: Sheet[], options: ReadOptions): Reading<StaffF
     const roles = (row.text('roles') ?? '')
       .split(/ ?[,;/&+|] ?| and | at /i)
       .filter(Boolean)
-      .flatMap(
-        (title) => roleOf(title) ?? row.reject(['roles'], 'notARole', { typed: title.slice(0, 60) }) ?? [],
-      );
+      .flatMap((title) => roleOf(title) ?? row.reject(['roles'], 'notARole', { typed: title }) ?? []);
     const parts = (Object.keys(nameHeadings) as (keyof typeof nameHeadings)[]).map((part) => [
       part,
       row.text(part),

@@ -67,21 +67,19 @@ export class FileReader<Field extends string> {
   }
 
   /** Gives the reader of a column of dates, and asks for their order if need be. */
-  dates(field: Field) {
+  dates(fields: Field[], { heading, texts } = this.column(fields[0]!)) {
     const { today, language, dateOrder } = this.options;
-    const { heading, texts } = this.column(field);
     const { order, doubtful, read } = dateColumn(heading, texts, today, dateOrder);
-    if (doubtful) {
+    if (doubtful && !this.questions.some(({ name }) => name === 'dateOrder')) {
       const readings = readingsOf(doubtful, today);
       const choices = dateOrders.map((value) => ({ value, reading: formatDate(readings[value]!, language) }));
       this.questions.push({ name: 'dateOrder', example: doubtful, choices });
     }
-    return (row: RowReader<Field>) => {
-      const text = row.textOrDate(field);
+    return (row: RowReader<Field>, text: string | null) => {
       const date = text && read(text);
       if (date !== undefined) return date;
       const readsOtherWay = Object.values(readingsOf(text!, today)).some(Boolean);
-      return row.reject([field], readsOtherWay ? `${order}Expected` : 'notADate');
+      return row.reject(fields, readsOtherWay ? `${order}Expected` : 'notADate', { typed: text! });
     };
   }
 

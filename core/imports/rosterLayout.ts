@@ -42,13 +42,14 @@ const headings = {
   gradeLevel: 'gradelevel yearlevel gradeyearlevel gradelvl baitang antas grade level gr',
   section: `section sectionname seksyon seksiyon pangkat gradesection gradeandsection gradelevelsection
     gradelevelandsection yearsection yearandsection baitangatseksyon baitangatpangkat class sec`,
-  remarks: 'status enrollmentstatus katayuan remarks',
+  status: 'enrollmentstatus status katayuan',
+  remarks: 'remarks remark puna',
 };
 export type RosterField = keyof typeof headings;
 
 export const rosterLayout: Layout<RosterField> = {
   headings,
-  comment: 'remarks',
+  comments: ['status', 'remarks'],
   required: [
     studentIdColumn,
     { anyOf: ['lastName', 'name'], name: ['“Last name”', '“Apelyido”'] },

@@ -42,14 +42,10 @@ export class RowReader<Field extends string> {
     if (!this.badCells.some(({ column }) => column === bad.column)) this.badCells.push(bad);
   }
 
-  has(field: Field): boolean {
-    return this.line.place.columns.some((column) => column.field === field);
-  }
-
-  reject(fields: Field[], code: ProblemCode, values?: PhraseValues): null {
-    const typed = fields.map((field) => this.line.cells[field]).find(Boolean) ?? '';
+  reject(fields: Field[], code: ProblemCode, values?: PhraseValues & { typed?: string }): null {
+    const typed = values?.typed ?? fields.map((field) => this.line.cells[field]).find(Boolean) ?? '';
     const shown = typed.replace(DATE_CELL_MARK, '').slice(0, 60);
-    this.add(badCell(this.line.place, fields, explain(code, this.language, { typed: shown, ...values })));
+    this.add(badCell(this.line.place, fields, explain(code, this.language, { ...values, typed: shown })));
     return null;
   }
 

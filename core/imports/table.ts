@@ -110,7 +110,8 @@ export function readTable<Field extends string>(sheets: Sheet[], layout: Layout<
       const hasId = layout.required[0].anyOf.some((field) => /\d/.test(cells[field] ?? ''));
       const isWhole = hasId && lacking((field) => cells[field]).length === 0;
       const isAside =
-        Object.keys(cells).every((field) => field === layout.comment) || remark.test(texts[0] ?? '');
+        Object.keys(cells).every((field) => layout.comments?.includes(field as Field)) ||
+        remark.test(texts[0] ?? '');
       const headings = hasId ? undefined : headingsAt(rows, at);
 
       if (headings) {

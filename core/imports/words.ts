@@ -18,6 +18,11 @@ const words = {
   relation: ['Relation', 'Kaugnayan'],
   guardianPhone: ['Guardian’s phone', 'Telepono ng tagapag-alaga'],
   guardianEmail: ['Guardian’s e-mail', 'E-mail ng tagapag-alaga'],
+  enrollment: ['Enrollment', 'Enrollment'],
+  enrolled: ['Enrolled', 'Naka-enroll'],
+  completed: ['Completed', 'Nakatapos'],
+  dropped: ['Dropped on {{date}}', 'Huminto noong {{date}}'],
+  transferred: ['Transferred out on {{date}}', 'Lumipat noong {{date}}'],
   male: ['Male', 'Lalaki'],
   female: ['Female', 'Babae'],
   login: ['Username', 'Username'],
@@ -35,8 +40,24 @@ const words = {
     'Hindi isinama ang sheet na “{{sheet}}”: nakatago ito, o kulang ang mga heading.',
   ],
   leavers: [
-    'Marked as dropped or transferred out, so this file doesn’t enroll them: row {{rows}}.',
-    'Nakamarkang huminto o lumipat, kaya hindi sila ie-enroll ng file na ito: row {{rows}}.',
+    'Marked as dropped or transferred out, so their enrollment ends: row {{rows}}. Their records are kept.',
+    'Nakamarkang huminto o lumipat, kaya matatapos ang enrollment nila: row {{rows}}. Mananatili ang mga rekord nila.',
+  ],
+  undatedLeavers: [
+    'No full date of leaving is given, so the latest possible day is used: row {{rows}}. To set it, write the remark as “T/O 2026-08-14”.',
+    'Walang buong petsa ng pag-alis, kaya ang pinakahuling posibleng araw ang gagamitin: row {{rows}}. Para itakda ito, isulat ang puna bilang “T/O 2026-08-14”.',
+  ],
+  unenrolledLeavers: [
+    'Marked as dropped or transferred out with no full date, so this file doesn’t enroll them: row {{rows}}.',
+    'Nakamarkang huminto o lumipat nang walang buong petsa, kaya hindi sila ie-enroll ng file na ito: row {{rows}}.',
+  ],
+  earlierLeavers: [
+    'Already recorded as dropped or transferred out, and a file doesn’t undo that: row {{rows}}. If they are back, edit their enrollment.',
+    'Nakatala nang huminto o lumipat, at hindi ito binabawi ng file: row {{rows}}. Kung bumalik sila, i-edit ang enrollment nila.',
+  ],
+  unclearRemarks: [
+    'It isn’t clear from the remark that the student has left, so no enrollment ends: row {{rows}}. If they have, write just T/O or DRP and the date.',
+    'Hindi malinaw sa puna kung umalis na ang mag-aaral, kaya walang matatapos na enrollment: row {{rows}}. Kung umalis na, T/O o DRP at ang petsa lang ang isulat.',
   ],
   newSections: ['New sections in {{year}}: {{sections}}.', 'Mga bagong seksyon sa {{year}}: {{sections}}.'],
   unplaced: [

@@ -66,7 +66,12 @@ describe('School Form 1', () => {
     expect(placesOf(roster)).toEqual([
       [level, section, 'male'],
       [level, section, 'female'],
-      [null, null, 'female'],
+      [level, section, 'female'],
+    ]);
+    expect(roster.entries.map(({ leaving }) => leaving)).toEqual([
+      undefined,
+      undefined,
+      { status: 'transferred', leftOn: '2026-08-01' },
     ]);
     expect(roster.entries[0].guardians.map(({ name, relation, phone }) => [name, relation, phone])).toEqual(
       guardians,
@@ -229,6 +234,72 @@ describe('dates', () => {
         expect(typed.map(columnWith(columnWith().doubtful && order).read)).toEqual(dates);
       }),
     );
+  });
+});
+
+describe('remarks', () => {
+  const remarked = (remark, { status = '', ...answers } = {}) =>
+    read(
+      [
+        ['ID', 'Name', 'Status', 'Remarks'],
+        [1, 'Go, Al', status, remark],
+      ],
+      answers,
+    );
+
+  test.each([
+    ['T/O', 'transferred', null],
+    ['t/o Rizal High (P) 08/14/2026', 'transferred', '2026-08-14'],
+    ['CCT T/O DATE:2026/08/14', 'transferred', '2026-08-14'],
+    ['T/I DATE:2026/09/01 T/O', 'transferred', null],
+    ['T/O 2026-08-14; CCT 2026-09-01', 'transferred', '2026-08-14'],
+    ['T/O Marikina High, 6/15/2026 - 8/14/2026', 'transferred', '2026-08-14'],
+    ['Transfered Out 14-Aug-26', 'transferred', '2026-08-14'],
+    ['Lumipat noong Agosto 14, 2026', 'transferred', '2026-08-14'],
+    ['DRP - family problem, Aug. 14, 2026', 'dropped', '2026-08-14'],
+    ['Dropped August 14, 2026', 'dropped', '2026-08-14'],
+    ['Drop-out (August 2026)', 'dropped', null],
+    ['NLPA', 'dropped', null],
+  ])('“%s” is %s on %s', async (remark, status, leftOn) => {
+    expect(await remarked(remark)).toMatchObject({
+      entries: [{ leaving: { status, leftOn } }],
+      questions: [],
+    });
+  });
+
+  test.each([
+    ['T/I 2026-08-14', 0],
+    ['Transferred-in', 0],
+    ['Transferred from Rizal High', 0],
+    ['Transferred to 7-Luna', 1],
+    ['Dropped Music', 1],
+    ['May drop out', 1],
+    ['Sibling T/O', 1],
+    ['Lumipat ng bahay', 1],
+    ['DRP 2026-07-01, returned 2026-08-14', 1],
+  ])('“%s” ends nothing, with %i notes', async (remark, noteCount) => {
+    const { entries, notes } = await remarked(remark);
+    expect([entries[0].leaving, notes.length]).toEqual([undefined, noteCount]);
+  });
+
+  test('a status is read with the remark beside it', async () => {
+    const august14 = { t: 'n', v: 46_248, z: 'm/d/yy' };
+    for (const [remark, status] of [
+      [august14, 'Dropped'],
+      ['DRP 2026-08-14', 'Old student'],
+    ]) {
+      const { entries } = await remarked(remark, { status });
+      expect(entries[0].leaving).toEqual({ status: 'dropped', leftOn: '2026-08-14' });
+    }
+  });
+
+  test('a date that reads both ways is asked about, and one that is unreal or yet to come is bad', async () => {
+    expect(await remarked('T/O 7/8/2026', { dateOrder: 'dayFirst' })).toMatchObject({
+      entries: [{ leaving: { leftOn: '2026-08-07' } }],
+      questions: [{ name: 'dateOrder', example: '7/8/2026' }],
+    });
+    expect((await remarked('T/O 2026-09-31')).bad).toEqual(['D2 “2026-09-31” is not a real date']);
+    expect((await remarked('T/O 2026-11-28')).bad).toEqual([expect.stringMatching(/^D2 .*hasn’t come yet/)]);
   });
 });
 

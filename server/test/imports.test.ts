@@ -1,11 +1,12 @@
 import { accountsApi, authApi } from '@talaan/core/accounts/api';
+import { attendanceApi } from '@talaan/core/attendance/api';
 import { auditApi } from '@talaan/core/audit/api';
 import { feesApi } from '@talaan/core/fees/api';
 import { gradesApi } from '@talaan/core/grades/api';
 import { importProgress, importsApi, slipsApi } from '@talaan/core/imports/api';
 import { printingApi } from '@talaan/core/printing/api';
 import { sectionsApi } from '@talaan/core/school/api';
-import { studentsApi } from '@talaan/core/students/api';
+import { enrollmentsApi, studentsApi } from '@talaan/core/students/api';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
 
@@ -64,7 +65,10 @@ describe('students', () => {
       enrollments: [{ sectionId: school.narra.id }],
     });
     expect((await school.registrar.call(gradesApi.report, { studentId: juan.id })).subjects).toHaveLength(2);
-    expect((await profileOf('404834170003')).enrollments).toEqual([]);
+    expect(first.rows[2].detail).toContain('Grade 10, Narra · Transferred out on Aug 1, 2026');
+    expect((await profileOf('404834170003')).enrollments).toMatchObject([
+      { sectionId: school.narra.id, status: 'transferred', leftOn: '2026-08-01' },
+    ]);
 
     const after = await lastLogged();
     expect((await first.confirm()).status).toBe(200);
@@ -173,6 +177,78 @@ describe('students', () => {
     expect((await send(fileOf('x'.repeat(11_000_000)))).message).toMatch(/over 10 MB/);
     expect((await send(undefined)).fields).toHaveProperty('file');
     expect((await send(fileOf(rosterRows(1)))).code).toBe('importNeedsYear');
+  });
+});
+
+describe('students who have left', () => {
+  /** Each row is an ID, a remark and perhaps a section. */
+  const listOf = (...rows) => [
+    ['ID', 'Name', 'Section', 'Remarks'],
+    ...rows.map(([id, remark = '', section = '8 - Yakal']) => [id, 'Tan, Al', section, remark]),
+  ];
+  const enrollmentOf = async (id) => (await profileOf(id)).enrollments[0];
+  const mark = async (id, date, status) =>
+    school.registrar.call(attendanceApi.mark, { studentId: (await profileOf(id)).id, date, status });
+
+  test('a remark ends the enrollment on its date, or else today, and no later file undoes that', async () => {
+    await bringIn(listOf(['L101'], ['L102'], ['L103']));
+    await mark('L101', '2026-08-17', 'absent');
+    const list = listOf(['L101', 'T/O DATE:2026/08/14'], ['L102', 'DRP', ''], ['L103', 'CCT']);
+    const { rows, notes } = await bringIn(list);
+    expect(rows.map(({ changes }) => changes)).toEqual([
+      [{ label: 'Enrollment', from: 'Enrolled', to: 'Transferred out on Aug 14, 2026' }],
+      [{ label: 'Enrollment', from: 'Enrolled', to: 'Dropped on Nov 27, 2026' }],
+      [],
+    ]);
+    expect(notes).toEqual(
+      [/enrollment ends: row 2, 3\./, /^No full date .* row 3\./].map((pattern) =>
+        expect.stringMatching(pattern),
+      ),
+    );
+
+    expect(outcomesOf(await bringIn(list))).toEqual(['unchanged', 'unchanged', 'unchanged']);
+    const older = await bringIn(listOf(['L101', 'T/O'], ['L102', '', '10 - Narra']));
+    expect(older.notes).toEqual([expect.stringMatching(/^Already recorded .* row 3\./)]);
+    expect(await Promise.all(['L101', 'L102', 'L103'].map(enrollmentOf))).toMatchObject([
+      { status: 'transferred', leftOn: '2026-08-14' },
+      { status: 'dropped', leftOn: '2026-11-27', sectionName: 'Yakal' },
+      { status: 'enrolled', leftOn: null },
+    ]);
+
+    await bringIn(listOf(['L102', 'DRP Sept 30, 2026']));
+    expect(await enrollmentOf('L102')).toMatchObject({ status: 'dropped', leftOn: '2026-09-30' });
+  });
+
+  test('with no date, a past year’s enrollment ends with that year, and none is started', async () => {
+    const yearId = school.lastYear.id;
+    await bringIn(listOf(['L111']), { yearId });
+    const { notes } = await bringIn(listOf(['L111', 'DRP'], ['L112', 'T/O']), { yearId });
+    expect([notes.at(-1), await enrollmentOf('L112')]).toEqual([
+      expect.stringMatching(/doesn’t enroll them: row 3/),
+      undefined,
+    ]);
+    expect(await enrollmentOf('L111')).toMatchObject({ status: 'dropped', leftOn: '2026-05-31' });
+  });
+
+  test('a remark that the school’s records contradict is a bad row', async () => {
+    await bringIn(listOf(['L121'], ['L122'], ['L123'], ['L124']));
+    await mark('L121', '2026-09-01', 'late');
+    await school.registrar.call(enrollmentsApi.update, {
+      ...(await enrollmentOf('L124')),
+      status: 'completed',
+    });
+    const list = listOf(
+      ['L121', 'DRP 2026-08-14'],
+      ['L122', 'T/O', '10 - Narra'],
+      ['L123', 'DRP 2025-08-14'],
+      ['L124', 'T/O'],
+    );
+    expect(badOf(await preview(list)).map((message) => message.split('. ')[0])).toEqual([
+      'D2 This student was in school on Sep 1, 2026, after Aug 14, 2026',
+      'D3 This student is now in Grade 8, Yakal',
+      'D4 Aug 14, 2025 is not in school year 2026-2027',
+      'D5 This student completed 2026-2027',
+    ]);
   });
 });
 

@@ -35,7 +35,7 @@ export function changeOf(
 export function yearOf({ db, yearId }: Call) {
   return db
     .selectFrom('schoolYears')
-    .select(['id', 'label', 'startsOn'])
+    .select(['id', 'label', 'startsOn', 'endsOn'])
     .where('id', '=', yearId)
     .executeTakeFirstOrThrow(() => new Refusal(400, 'importNeedsYear'));
 }

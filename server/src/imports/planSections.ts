@@ -67,5 +67,5 @@ export async function planSections(call: Call, learners: Learner[]) {
     }));
     await insertMany(db, 'sections', rows).execute();
   }
-  return { yearId: year.id, idOf, names, notes, save };
+  return { year, idOf, names, notes, save };
 }

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { GuardianValues } from '@talaan/core/imports/merging';
-import { studentFields, type StudentFields } from '@talaan/core/students/api';
+import { studentFields, type Enrollment, type StudentFields } from '@talaan/core/students/api';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import { fromNewRow, insertMany } from '../db/bulk';
+import { updateRecord } from '../db/records';
 import { Refusal } from '../http/refusal';
 import type { Call } from '../http/route';
 import { enrollStudents, moveStudent } from '../students/enrollments';
@@ -45,12 +46,26 @@ export async function readStored({ db, yearId }: Call, ids: string[], { lock = f
 
 export type StoredStudent = NonNullable<ReturnType<Awaited<ReturnType<typeof readStored>>['get']>>;
 
+/** The last day, up to `through`, on which each of these students came to school. */
+export async function readLastAttended({ db }: Call, ids: string[], through: string) {
+  const rows = await db
+    .selectFrom('attendanceDays')
+    .select(({ fn }) => ['studentId', fn.max('date').as('date')])
+    .where(sql<boolean>`student_id = any (${ids})`)
+    .where('status', 'in', ['present', 'late'])
+    .where('date', '<=', through)
+    .groupBy('studentId')
+    .execute();
+  return new Map(rows.map(({ studentId, date }) => [studentId, date]));
+}
+
 /** Only what is new or changed. */
 export interface StudentWrite {
   stored?: StoredStudent;
   student?: StudentFields;
   guardians: (GuardianValues & { id?: string })[];
   placement?: { yearId: string; sectionId: string };
+  ending?: Pick<Enrollment, 'status' | 'leftOn'>;
 }
 
 export async function saveRoster(call: Call, batch: StudentWrite[]): Promise<void> {
@@ -77,13 +92,16 @@ export async function saveRoster(call: Call, batch: StudentWrite[]): Promise<voi
       conflict.columns(['schoolId', 'id']).doUpdateSet(fromNewRow(['name', 'relation', 'phone', 'email'])),
     )
     .execute();
-  await enrollStudents(
+  const enrolled = await enrollStudents(
     db,
     writes.flatMap(({ id, stored, placement }) =>
       placement && !stored?.enrollment ? { ...placement, studentId: id, enteredOn: null } : [],
     ),
   );
-  for (const { stored, placement } of writes) {
+  for (const { id, stored, placement, ending } of writes) {
     if (placement && stored?.enrollment) await moveStudent(db, stored.enrollment, placement.sectionId, today);
+    if (!ending) continue;
+    const enrollment = stored?.enrollment ?? enrolled.find(({ studentId }) => studentId === id)!;
+    await updateRecord(db, 'enrollments', enrollment.id, ending);
   }
 }
