@@ -159,3 +159,14 @@ export function readTable<Field extends string>(sheets: Sheet[], layout: Layout<
     missing: missing.map(({ name }) => name),
   };
 }
+
+/** Whether the headings are all there but share a cell, as when a file is split at the wrong separator. */
+export function hasJoinedHeadings<Field extends string>(sheets: Sheet[], layout: Layout<Field>): boolean {
+  const split = sheets.map(({ rows, ...sheet }) => ({
+    ...sheet,
+    rows: rows
+      .slice(0, ROWS_ABOVE_HEADINGS)
+      .map(({ number, cells }) => ({ number, cells: cells[0]!.split(/[,;|]/) })),
+  }));
+  return readTable(split, layout).missing.length === 0;
+}

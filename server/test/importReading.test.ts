@@ -140,6 +140,23 @@ test.each([';', '\t'])('a file split by %j may have more commas than separators'
   }
 });
 
+test.each([';', '\t'])(
+  'a file split by %j may have as many commas in its title and headings as in each row',
+  async (separator) => {
+    const rows = [
+      ['Rizal High, Aurora, Zamboanga del Sur', ''],
+      ['ID', 'Name (Last, First, Middle)'],
+      ['1', 'Ibañez, Ana, Go'],
+    ];
+    expect(namesOf(await read(csvOf(rows, separator)))).toEqual([['Ibañez', 'Ana', 'Go', null]]);
+  },
+);
+
+test('a file whose separator is unclear is refused for that reason', async () => {
+  expect((await read('ID,Name,Phone\n1,"Go, Al",0917; 0918; 0919')).fault).toBe('joinedColumns');
+  expect((await read([['ID;Name'], ['1;Go, Al']])).fault).toBe('joinedColumns');
+});
+
 test('every bad cell is named by row and column', async () => {
   const { bad, students } = await read(`Student ID,LRN,Last name,First name,Sex,Birth date,Grade
     1,404834170001,Lim,Ana,F,2011-03-04,7

@@ -25,12 +25,8 @@ async function checkArchive(bytes: Buffer): Promise<void> {
   }
 }
 
-/** Papa Parse takes the separator that gives even rows. The spreadsheet library would take the commonest. */
-function separatorOf(text: string): string {
-  // A title or a note would make every separator look uneven.
-  const tableLines = text.slice(0, MEGABYTE).match(/^.*[",;|\t].*$/gm) ?? [];
-  return Papa.parse(tableLines.join('\n'), { preview: 1 }).meta.delimiter;
-}
+/** Names, addresses and titles are full of commas, so the comma is no candidate, only Papa Parse's default. */
+const separatorGuess = { delimitersToGuess: [';', '\t', '|'], skipEmptyLines: true, preview: 1 };
 
 function checkCellCount(text: string, delimiter: string): void {
   let cells = 0;
@@ -52,9 +48,9 @@ export async function checkedSource(bytes: Buffer): Promise<[Buffer | string, Pa
   });
   if (encoding) {
     const text = iconv.decode(bytes, encoding);
-    const separator = separatorOf(text);
-    checkCellCount(text, separator);
-    return [text, { type: 'string', FS: separator }];
+    const { delimiter } = Papa.parse(text.slice(0, MEGABYTE), separatorGuess).meta;
+    checkCellCount(text, delimiter);
+    return [text, { type: 'string', FS: delimiter }];
   }
   // Whatever is neither text nor an .xls must be a sound archive, as an .xlsx is.
   if (bytes.toString('hex', 0, 4) !== XLS_SIGNATURE) await checkArchive(bytes);
