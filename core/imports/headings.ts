@@ -7,7 +7,7 @@ export interface Layout<Field extends string> {
   headings: Record<Field, string>;
   /** A table has a column of each group. The first group identifies a row. */
   required: [Requirement<Field>, ...Requirement<Field>[]];
-  /** A row with nothing but these fields is skipped. */
+  /** Each may take several columns. A row with nothing but these fields is skipped. */
   comments?: Field[];
 }
 

@@ -132,5 +132,9 @@ export const importProblems = {
     '“{{typed}}” is not an amount such as 1,250.50, up to ₱10,000,000',
     'Hindi halaga ang “{{typed}}”. Halimbawa: 1,250.50, hanggang ₱10,000,000',
   ],
+  decimalComma: [
+    'The comma in “{{typed}}” may be a slip. Write centavos after a point, as in 1,250.50.',
+    'Baka mali ang kuwit sa “{{typed}}”. Isulat ang sentimo pagkatapos ng tuldok, gaya ng 1,250.50.',
+  ],
   sameStudentTwice: ['Row {{row}} is also {{name}}', 'Si {{name}} din ang nasa row {{row}}'],
 } satisfies Phrases;

@@ -41,10 +41,11 @@ export function readBalances(sheets: Sheet[], options: ReadOptions): Reading<Bal
     const ids = readStudentIds(row);
     const { name, lastName, firstName } = row.line.cells;
     const balance = row.text('balance');
+    const problem = /,\d\d?\D*$/.test(balance ?? '') ? 'decimalComma' : 'notABalance';
     return {
       ids,
       name: [name, firstName, lastName].filter(Boolean).join(' '),
-      amount: balance ? (readAmount(balance) ?? row.reject(['balance'], 'notABalance')) : null,
+      amount: balance ? (readAmount(balance) ?? row.reject(['balance'], problem)) : null,
     };
   });
 }

@@ -93,7 +93,11 @@ export function readTable<Field extends string>(sheets: Sheet[], layout: Layout<
     const read: Pick<Line<Field>, 'cells' | 'rival'> = { cells: {} };
     for (const column of columns) {
       const text = column.field === 'name' ? wholeName(texts, columns, column) : texts[column.index];
-      if (column.field && text && (read.cells[column.field] ??= text) !== text) read.rival ??= column;
+      if (!column.field || !text) continue;
+      const first = (read.cells[column.field] ??= text);
+      if (first === text) continue;
+      if (layout.comments?.includes(column.field)) read.cells[column.field] = `${first}; ${text}`;
+      else read.rival ??= column;
     }
     return read;
   }

@@ -310,6 +310,11 @@ describe('remarks', () => {
     }
   });
 
+  test('two columns of remarks are both read', async () => {
+    const { entries } = await read('ID;Name;Remarks;Remarks\n1;Go, Al;CCT;T/O');
+    expect(entries[0].leaving).toEqual({ status: 'transferred', leftOn: null });
+  });
+
   test('a date that reads both ways is asked about, and one that is unreal or yet to come is bad', async () => {
     expect(await remarked('T/O 7/8/2026', { dateOrder: 'dayFirst' })).toMatchObject({
       entries: [{ leaving: { leftOn: '2026-08-07' } }],

@@ -288,7 +288,7 @@ test('opening balances take debts and credits, replace themselves, and never rea
   expect(
     badOf(await preview(`${headings}${nina};Abad, Paolo;;5\n${paolo};;;85,5\nnobody;;;5`, options)),
   ).toEqual(
-    [/^A2 This belongs to Niña/, /^D3 “85,5” is not/, /^A4 No student/].map((pattern) =>
+    [/^A2 This belongs to Niña/, /^D3 The comma in “85,5”/, /^A4 No student/].map((pattern) =>
       expect.stringMatching(pattern),
     ),
   );
