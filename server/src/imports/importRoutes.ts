@@ -79,11 +79,9 @@ export function importRoutes<Kind extends ImportKind>(
         width,
         kind: cellKind,
       }));
-      // Empty cells formatted as text keep the zeros and digits that are typed into them.
-      const rows = Array.from({ length: 300 }, () => []);
       return {
         name: t('template', { kind: t(kind) }),
-        write: () => inWorker('writeWorkbook', [{ name: t(kind), columns, rows }]),
+        write: () => inWorker('writeWorkbook', { name: t(kind), columns }),
       };
     }),
   ];

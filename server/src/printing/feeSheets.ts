@@ -11,7 +11,7 @@ import { yearInReach } from './sections';
 import { spreadsheet, type ColumnOf } from './spreadsheet';
 import { wordsIn } from './words';
 
-const money = { kind: 'money', width: 18 } as const;
+const money = { kind: 'money', width: 16 } as const;
 
 function studentColumns({ language }: Call): ColumnOf<{ student: StudentIdentity }>[] {
   const t = wordsIn(language);

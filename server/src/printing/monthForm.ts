@@ -1,7 +1,6 @@
 import { statuses } from '@talaan/core/attendance/api';
-import { formatRate } from '@talaan/core/attendance/rules';
 import { weekdayNames, weekdayOf } from '@talaan/core/common/calendar';
-import { formatDay, monthName } from '@talaan/core/common/formats';
+import { formatDay, monthName, NO_VALUE } from '@talaan/core/common/formats';
 import type { Language } from '@talaan/core/common/phrases';
 import { placementName } from '@talaan/core/school/levels';
 import type { CellObject, Row } from 'write-excel-file/node';
@@ -92,9 +91,11 @@ function summaryRows(month: Month, language: Language): Row[] {
   const groups = [ofSex('male'), ofSex('female'), month.students].map((students) =>
     figuresOf(students, month),
   );
-  const line = (name: string, values: (string | number)[], style: object = ruled): Row => [
+  const line = (name: string, values: (string | number)[], style: object = ruled, format?: string): Row => [
     ...across(2, label(name, style)),
-    ...values.flatMap((value) => across(3, cell(value, style))),
+    ...values.flatMap((value) =>
+      across(3, cell(value, typeof value === 'number' ? { ...style, format } : style)),
+    ),
   ];
   const figures = [
     'joined',
@@ -115,8 +116,28 @@ function summaryRows(month: Month, language: Language): Row[] {
     ),
     line(
       t('rate'),
-      groups.map(({ summary }) => formatRate(summary.rate)),
+      groups.map(({ summary }) => (summary.rate === null ? NO_VALUE : summary.rate / 1000)),
+      ruled,
+      '0.0%',
     ),
+  ];
+}
+
+/** One for each line of the summary. Under it, they would often print alone on a second page. */
+function signingCells(adviserName: string | null, language: Language): (CellObject | null)[] {
+  const t = wordsIn(language);
+  const toSignOn = { topBorderStyle: 'thin' };
+  const [certified, adviser] = [t('certified'), adviserName ?? ''].map((text) => cell(text, { wrap: true }));
+  return [
+    certified!,
+    null,
+    null,
+    adviser!,
+    cell(t('adviser'), toSignOn),
+    null,
+    null,
+    null,
+    cell(t('schoolHead'), toSignOn),
   ];
 }
 
@@ -136,19 +157,17 @@ export async function planMonthForm(call: Call, sectionId: string, yearMonth: st
     section.schoolName,
     `${about} · ${t('schoolYear')} ${section.yearLabel}`,
   ];
-  const toSignOn = { topBorderStyle: 'thin' };
+  const signing = signingCells(section.adviserName, language);
   const data: Row[] = [
     ...headings.map((value) => [{ value, fontWeight: 'bold' as const }]),
     [t('monthFormCodes')],
     ...dailyRows(month, language),
     [],
-    ...summaryRows(month, language),
-    [],
-    [t('certified')],
-    [null, cell(section.adviserName ?? '', { height: 36 })],
-    [null, cell(t('adviser'), toSignOn), null, null, ...across(9, cell(t('schoolHead'), toSignOn))],
+    ...summaryRows(month, language).map((row, index) =>
+      signing[index] ? [...row, null, ...across(12, signing[index])] : row,
+    ),
   ];
-  const widths = [4, 38, ...month.dates.map(() => 4), ...statuses.map(() => 9.5), 26];
+  const widths = [4, 38, ...month.dates.map(() => 4), ...statuses.map(() => 10), 26];
   const sheet = {
     sheet: 'SF2',
     data,
@@ -156,5 +175,5 @@ export async function planMonthForm(call: Call, sectionId: string, yearMonth: st
     stickyRowsCount: 6,
     stickyColumnsCount: 2,
   };
-  return { name: `SF2 ${about}`, write: () => inWorker('writeCells', [sheet]) };
+  return { name: `SF2 ${about}`, write: () => inWorker('writeCells', sheet) };
 }

@@ -52,6 +52,7 @@ export async function planRoster(call: Call, sectionId?: string): Promise<Planne
     title: t('roster'),
     about: section ? [placementName(section, language), yearLabel] : [yearLabel],
     records: await readRoster(call, yearId, sectionId),
+    namingColumns: 4,
     columns: [
       { heading: t('studentNo'), width: 14, value: (one) => one.studentNo },
       { heading: t('lrn'), width: 15, value: (one) => one.lrn },

@@ -4,7 +4,7 @@ import { inWorker } from '../workers';
 
 export type ColumnOf<Item> = Column & { value: (record: Item) => Value };
 
-interface Table<Item> extends Pick<Sheet, 'totals'> {
+interface Table<Item> extends Pick<Sheet, 'namingColumns' | 'totals'> {
   title: string;
   /** Whose records, and of when. With the title, it heads the sheet and names the file. */
   about: string[];
@@ -13,14 +13,14 @@ interface Table<Item> extends Pick<Sheet, 'totals'> {
 }
 
 /** An .xlsx file with a row for each record. */
-export function spreadsheet<Item>({ title, about, records, columns, totals }: Table<Item>): PlannedFile {
+export function spreadsheet<Item>({ title, about, records, columns, ...rest }: Table<Item>): PlannedFile {
   const name = [title, ...about].join(' · ');
   const sheet = () => ({
     name: title,
-    title: [name],
+    title: name,
     columns: columns.map(({ value, ...column }) => column),
     rows: records.map((record) => columns.map(({ value }) => value(record))),
-    totals,
+    ...rest,
   });
-  return { name, write: () => inWorker('writeWorkbook', [sheet()]) };
+  return { name, write: () => inWorker('writeWorkbook', sheet()) };
 }
