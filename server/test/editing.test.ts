@@ -103,6 +103,14 @@ test('names keep their spelling, and are found however they are typed, with no e
   expect(twin.body.fields).toEqual({ lrn: 'Another student has this LRN' });
 });
 
+test('a search puts a surname before a middle name, and both before a match inside a word', async () => {
+  await school.addStudent('Rhea', 'Lopez');
+  await school.addStudent('Emmanuel', 'Aguilar', { middleName: 'Lopez' });
+  await school.addStudent('Erika', 'Lopez');
+  const { students } = await registrar.call(studentsApi.search, { q: 'Lopez E' });
+  expect(students.map(({ firstName }) => firstName)).toEqual(['Erika', 'Emmanuel', 'Rhea']);
+});
+
 test('a search says which students have left their section', async () => {
   const leaver = await school.addStudent('Lito', 'Lumipat', { sectionId: school.molave.id });
   const placement = async () =>

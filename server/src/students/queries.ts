@@ -41,8 +41,13 @@ export function identityOf(db: Db, idColumn: string, yearId: Expression<string> 
     .as('student');
 }
 
+/** For "lopez e", Erika Lopez comes before Emmanuel Lopez Aguilar, and both before Rhea Lopez. */
+const likeliestFirst = sql`starts_words desc, starts_surname desc, search_text`;
+
 const findPage = prepared<{
   patterns: string[];
+  wordStarts: string[];
+  surname: string;
   sectionId?: string;
   yearId: string | null;
   offset: number;
@@ -52,18 +57,20 @@ const findPage = prepared<{
       db
         .selectFrom('students')
         .select([...identityColumns, 'searchText'])
+        .select(sql<boolean>`' ' || search_text like all (${arg('wordStarts')})`.as('startsWords'))
+        .select(sql<boolean>`search_text like ${arg('surname')}`.as('startsSurname'))
         .where(sql<boolean>`search_text like all (${arg('patterns')})`)
         .where(
           sql<boolean>`(${arg('sectionId')}::uuid is null
               or id in (select student_id from enrollments where section_id = ${arg('sectionId')}))`,
         )
-        .orderBy('searchText')
+        .orderBy(likeliestFirst)
         .limit(sql.lit(SEARCH_PAGE_SIZE + 1))
         .offset(arg('offset'))
         .as('students'),
     )
     .select([...identityColumns, placementIn(db, arg('yearId'))])
-    .orderBy('searchText'),
+    .orderBy(likeliestFirst),
 );
 
 export async function searchStudents(
@@ -72,8 +79,15 @@ export async function searchStudents(
   { q, sectionId, page }: { q: string; sectionId?: string; page: number },
 ) {
   // Folding leaves only letters and digits, so no word holds a wildcard.
-  const patterns = foldedWords(q).map((word) => `%${word}%`);
-  const found = await findPage(db, { patterns, sectionId, yearId, offset: (page - 1) * SEARCH_PAGE_SIZE });
+  const words = foldedWords(q);
+  const found = await findPage(db, {
+    patterns: words.map((word) => `%${word}%`),
+    wordStarts: words.map((word) => `% ${word}%`),
+    surname: `${words[0] ?? ''}%`,
+    sectionId,
+    yearId,
+    offset: (page - 1) * SEARCH_PAGE_SIZE,
+  });
   return { students: found.slice(0, SEARCH_PAGE_SIZE), hasMore: found.length > SEARCH_PAGE_SIZE };
 }
 
