@@ -40,7 +40,7 @@ export function optional<Schema extends z.ZodType>(schema: Schema) {
 }
 
 export const email = text(254).regex(z.regexes.email, failsWith('badEmail'));
-export const phone = text(40).regex(/^(?=(?:\D*\d){7})[\d\s()+./-]+$/, failsWith('badPhone'));
+export const phone = text(40).regex(/^(?=(?:\D*\d){7})[\d\s()+./,;-]+$/, failsWith('badPhone'));
 export const reason = text(300);
 
 /** A whole count of a number's smallest unit, such as centavos. Anything outside the range gets `outOfRange`. */

@@ -3,6 +3,10 @@ export const MAX_UNPACKED_MEGABYTES = 40;
 export const MAX_ROWS = 20_000;
 /** Empty cells don't count. */
 export const MAX_CELLS = 500_000;
+export const MAX_COLUMNS = 256;
+export const ROWS_ABOVE_HEADINGS = 60;
+/** More than any field takes, so a cell that was cut here is still refused as too long. */
+export const LONGEST_CELL = 400;
 
 export const MEGABYTE = 1024 * 1024;
 

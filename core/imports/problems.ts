@@ -29,10 +29,6 @@ export const importProblems = {
     'A column is missing: {{columns}}. Check the headings, or start from the template.',
     'May kulang na column: {{columns}}. Suriin ang mga heading, o gamitin ang template.',
   ],
-  joinedColumns: [
-    'The columns run together: it isn’t clear whether commas or semicolons separate them. Split them in a spreadsheet, and save it as .xlsx.',
-    'Magkakadikit ang mga column: hindi malinaw kung kuwit o tuldok-kuwit ang naghihiwalay sa mga ito. Paghiwalayin sa spreadsheet, saka i-save bilang .xlsx.',
-  ],
   noLearners: ['There are no learners in this file', 'Walang mag-aaral sa file na ito'],
   noRows: ['This file has no rows to import', 'Walang row na mai-import sa file na ito'],
   importNeedsYear: [

@@ -14,7 +14,7 @@ const headings = {
     totalbalance balancedue balance balanse amountdue outstanding arrears backaccount oldaccount bal amount halaga`,
 };
 
-const layout: Layout<keyof typeof headings> = {
+export const balancesLayout: Layout<keyof typeof headings> = {
   headings,
   required: [studentIdColumn, { anyOf: ['balance'], name: ['“Balance”', '“Balanse”'] }],
 };
@@ -37,7 +37,7 @@ function readAmount(text: string): number | null {
 }
 
 export function readBalances(sheets: Sheet[], options: ReadOptions): Reading<Balance> {
-  return new FileReader(sheets, layout, options).read((row) => {
+  return new FileReader(sheets, balancesLayout, options).read((row) => {
     const ids = readStudentIds(row);
     const { name, lastName, firstName } = row.line.cells;
     const balance = row.text('balance');

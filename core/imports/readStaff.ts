@@ -14,7 +14,7 @@ const headings = {
   roles: 'roles role mgatungkulin tungkulin position designation posisyon',
 };
 
-const layout: Layout<keyof typeof headings> = {
+export const staffLayout: Layout<keyof typeof headings> = {
   headings,
   required: [
     { anyOf: ['login'], name: ['“Username” or “Employee no.”', '“Username” o “Employee no.”'] },
@@ -41,7 +41,7 @@ function roleOf(title: string) {
 }
 
 export function readStaff(sheets: Sheet[], options: ReadOptions): Reading<StaffFields> {
-  const file = new FileReader(sheets, layout, options);
+  const file = new FileReader(sheets, staffLayout, options);
   return file.read((row) => {
     const login = row.digits('login');
     file.rejectRepeat(row, ['login'], login);

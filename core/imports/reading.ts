@@ -6,7 +6,7 @@ import { dateColumn, readingsOf } from './dates';
 import type { Layout } from './headings';
 import { MAX_ROWS } from './limits';
 import { rowName, RowReader } from './rowReader';
-import { hasJoinedHeadings, readTable, type Line, type Place, type Sheet } from './table';
+import { readTable, type Line, type Place, type Sheet } from './table';
 import { importWordsIn } from './words';
 
 export interface ReadOptions extends Answers {
@@ -52,8 +52,7 @@ export class FileReader<Field extends string> {
   ) {
     const { lines, ignoredColumns, ignoredSheets, missing } = readTable(sheets, layout);
     const columns = missing.map((name) => say(name, options.language)).join('; ');
-    if (columns && ignoredSheets.length > 0)
-      throw new BadFile(hasJoinedHeadings(sheets, layout) ? 'joinedColumns' : 'missingColumn', { columns });
+    if (columns && ignoredSheets.length > 0) throw new BadFile('missingColumn', { columns });
     if (lines.length === 0) throw new BadFile(whenEmpty);
     if (lines.length > MAX_ROWS) throw tooManyRows();
     this.lines = lines;

@@ -1,6 +1,7 @@
 import type { Phrase } from '../common/phrases';
 import { isDivider, readCaption, readSheetName, type Caption } from './captions';
 import { columnLetter, headingReader, withoutAsides, type Column, type Layout } from './headings';
+import { ROWS_ABOVE_HEADINGS } from './limits';
 
 export interface Sheet {
   name: string;
@@ -33,7 +34,6 @@ interface Table<Field extends string> {
   missing: Phrase[];
 }
 
-const ROWS_ABOVE_HEADINGS = 60;
 const hasContent = (text: string) => /[\p{L}\p{N}]/u.test(text);
 const tally =
   /^\W*(((grand |sub-? ?|(fe)?male )?totals?|combined|kabuuan|count|(no\.|number) of)\b[^,]*|((fe)?males?|boys|girls)\W*\d*)$/i;
@@ -162,15 +162,4 @@ export function readTable<Field extends string>(sheets: Sheet[], layout: Layout<
     ignoredSheets: ignoredSheets.map(({ name }) => name),
     missing: missing.map(({ name }) => name),
   };
-}
-
-/** Whether the headings are all there but share a cell, as when a file is split at the wrong separator. */
-export function hasJoinedHeadings<Field extends string>(sheets: Sheet[], layout: Layout<Field>): boolean {
-  const split = sheets.map(({ rows, ...sheet }) => ({
-    ...sheet,
-    rows: rows
-      .slice(0, ROWS_ABOVE_HEADINGS)
-      .map(({ number, cells }) => ({ number, cells: cells[0]!.split(/[,;|]/) })),
-  }));
-  return readTable(split, layout).missing.length === 0;
 }

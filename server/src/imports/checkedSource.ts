@@ -1,10 +1,13 @@
 import type { ParsingOptions } from '@e965/xlsx';
+import type { Layout } from '@talaan/core/imports/headings';
 import { MAX_CELLS, MAX_UNPACKED_MEGABYTES, MEGABYTE } from '@talaan/core/imports/limits';
 import { BadFile } from '@talaan/core/imports/reading';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import yauzl from 'yauzl';
+
+import { separatorOf } from './separator';
 
 const XLS_SIGNATURE = 'd0cf11e0';
 
@@ -25,9 +28,6 @@ async function checkArchive(bytes: Buffer): Promise<void> {
   }
 }
 
-/** Names, addresses and titles are full of commas, so the comma is no candidate, only Papa Parse's default. */
-const separatorGuess = { delimitersToGuess: [';', '\t', '|'], skipEmptyLines: true, preview: 1 };
-
 function checkCellCount(text: string, delimiter: string): void {
   let cells = 0;
   Papa.parse<string[]>(text, {
@@ -41,14 +41,17 @@ function checkCellCount(text: string, delimiter: string): void {
 }
 
 /** What the spreadsheet library is to read. It builds every cell before it answers, so the limits are checked first. */
-export async function checkedSource(bytes: Buffer): Promise<[Buffer | string, ParsingOptions]> {
+export async function checkedSource(
+  bytes: Buffer,
+  layout: Layout<string>,
+): Promise<[Buffer | string, ParsingOptions]> {
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: ['utf-8', 'utf-16', 'windows-1252'],
     maxBytes: bytes.length || 1,
   });
   if (encoding) {
     const text = iconv.decode(bytes, encoding);
-    const { delimiter } = Papa.parse(text.slice(0, MEGABYTE), separatorGuess).meta;
+    const delimiter = separatorOf(text, layout);
     checkCellCount(text, delimiter);
     return [text, { type: 'string', FS: delimiter }];
   }

@@ -1,6 +1,7 @@
 import { read, SSF, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import { DATE_CELL_MARK } from '@talaan/core/imports/dates';
-import { MAX_ROWS } from '@talaan/core/imports/limits';
+import type { Layout } from '@talaan/core/imports/headings';
+import { LONGEST_CELL, MAX_COLUMNS, MAX_ROWS } from '@talaan/core/imports/limits';
 import { BadFile, tooManyRows } from '@talaan/core/imports/reading';
 import type { Sheet } from '@talaan/core/imports/table';
 
@@ -8,9 +9,6 @@ import { checkedSource } from './checkedSource';
 
 /** Leaves room for titles, totals and signatures. */
 const MAX_FILLED_ROWS = MAX_ROWS * 2;
-const MAX_COLUMNS = 256;
-/** More than any field takes, so a cell that was cut here is still refused as too long. */
-const LONGEST_CELL = 400;
 
 function numberText(value: number, format: string, date1904?: boolean): string {
   const date = SSF.is_date(format) && SSF.format('yyyy-mm-dd', value, { date1904 });
@@ -66,9 +64,9 @@ function sheetsOf({ SheetNames, Sheets, Workbook }: WorkBook): Sheet[] {
 }
 
 /** The text of every cell of a spreadsheet or CSV file, whatever its name says that it is. */
-export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+export async function readSheets(bytes: Buffer, layout: Layout<string>): Promise<Sheet[]> {
   try {
-    const [source, options] = await checkedSource(bytes);
+    const [source, options] = await checkedSource(bytes, layout);
     const parse = (sheetRows?: number) =>
       read(source, {
         ...options,
