@@ -99,7 +99,6 @@ create table account_notices (
   kind text not null,
   by_name text,
   at timestamptz not null default now(),
-  dismissed_at timestamptz,
   primary key (school_id, id),
   foreign key (school_id, user_id) references users on delete cascade
 );
