@@ -59,14 +59,15 @@ const findPage = prepared<{
         .select([...identityColumns, 'searchText'])
         .select(sql<boolean>`' ' || search_text like all (${arg('wordStarts')})`.as('startsWords'))
         .select(sql<boolean>`search_text like ${arg('surname')}`.as('startsSurname'))
-        .where(sql<boolean>`search_text like all (${arg('patterns')})`)
+        // As subqueries, so that PostgreSQL keeps one plan instead of planning for each search.
+        .where(sql<boolean>`search_text like all ((select ${arg('patterns')}::text[])::text[])`)
         .where(
-          sql<boolean>`(${arg('sectionId')}::uuid is null
+          sql<boolean>`((select ${arg('sectionId')}::uuid) is null
               or id in (select student_id from enrollments where section_id = ${arg('sectionId')}))`,
         )
         .orderBy(likeliestFirst)
         .limit(sql.lit(SEARCH_PAGE_SIZE + 1))
-        .offset(arg('offset'))
+        .offset(sql<number>`(select ${arg('offset')}::int)`)
         .as('students'),
     )
     .select([...identityColumns, placementIn(db, arg('yearId'))])
