@@ -12,7 +12,6 @@ import { Refusal } from '../http/refusal';
 import type { Call, Route } from '../http/route';
 import { slowRoute, type SlowCall } from '../http/slowRoute';
 import { inWorker } from '../workers';
-import { collectGarbage } from './collectGarbage';
 import type { Plan } from './plan';
 import { saveWithProgress } from './progress';
 import type { ReadingOf } from './readImport';
@@ -37,7 +36,6 @@ export function importRoutes<Kind extends ImportKind>(
     use: (preview: Preview, plan: Plan) => Promise<Result>,
   ) {
     return (isLarge(upload) ? largeImports : smallImports).add(async () => {
-      if (isLarge(upload)) await collectGarbage();
       const { fileHash, content } = await readInThread(kind, slow, upload);
       return slow.transaction(async (call) => {
         await takeTurn(call.db, `import ${kind}`);
