@@ -107,7 +107,8 @@ test('after a first visit within 650 KB, the app starts with no signal and every
   await expect(shown(page, /^Report card day/)).toHaveCSS('font-weight', '400');
   const isUnread = async () => (await student.call(announcementsApi.list)).announcements[0].unread;
   expect(await isUnread()).toBe(true);
-  const revalidated = page.waitForResponse('**/dashboard*');
+  // Not the Dashboard, which the read mark changes if it arrives first.
+  const revalidated = page.waitForResponse('**/api/v1/me');
   await page.context().setOffline(false);
   await page.reload();
   expect((await revalidated).status()).toBe(304);
