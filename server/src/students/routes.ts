@@ -13,8 +13,9 @@ import { recordRoutes } from '../http/recordRoutes';
 import { Refusal } from '../http/refusal';
 import { route, type Area, type Call } from '../http/route';
 import { enrollmentRoutes, enrollStudents, yearOfSection } from './enrollments';
-import { findProfile, readIdentity, searchStudents } from './queries';
+import { findProfile, readIdentity } from './queries';
 import { saveStudents } from './saveStudents';
+import { searchStudents } from './search';
 import { studentClassRoutes } from './studentClasses';
 
 async function saveStudent(call: Call, id: string, fields: StudentFields) {
