@@ -2,6 +2,8 @@ import {
   createMaterialTopTabNavigator,
   type MaterialTopTabBarProps,
 } from '@react-navigation/material-top-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -70,6 +72,12 @@ function TabBar({ state, navigation }: MaterialTopTabBarProps) {
   );
 }
 
+/** The next tab is drawn ahead of a swipe, but in the background, so that the one being opened doesn't wait for it. */
+function TabPage({ children }: { children: ReactNode }) {
+  const isDue = useDeferredValue(true, useNavigation().isFocused());
+  return isDue && withBoundary({ children });
+}
+
 export function StudentTabs() {
   const { width } = useWindowDimensions();
   // The tabs lie under every screen of a student's, so these last as long as the session.
@@ -81,7 +89,7 @@ export function StudentTabs() {
       backBehavior="fullHistory"
       initialLayout={{ width }}
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={withBoundary}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       screenOptions={{ lazy: true, lazyPreloadDistance: 1 }}
     >
       {tabs.map(({ name, component }) => (
