@@ -1,6 +1,6 @@
 import { needsCheck, type PlannedStudent } from '@talaan/core/nextYear/plan';
 import { FAILURES_TO_STAY } from '@talaan/core/nextYear/rules';
-import { fold, foldedWords } from '@talaan/core/students/names';
+import { foldedWords, hasEveryWord } from '@talaan/core/students/names';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +28,7 @@ export function StudentsStep({ rollover }: { rollover: Rollover }) {
   const words = foldedWords(text);
   const section = yearEnd.sections.find(({ id }) => id === sectionId);
   function isListed(student: PlannedStudent) {
-    if (words.length > 0) return words.every((word) => fold(student.name + student.studentNo).includes(word));
+    if (words.length > 0) return hasEveryWord(student.name + student.studentNo, text);
     return section ? student.sectionId === section.id : needsCheck(student);
   }
   const listed = plan.students.filter(isListed);
